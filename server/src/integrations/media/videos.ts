@@ -1,0 +1,124 @@
+import { open, type FileHandle } from 'node:fs/promises';
+import {
+  Conversion,
+  FilePathSource,
+  Input,
+  Logging,
+  LogLevel,
+  MP4,
+  Mp4OutputFormat,
+  Output,
+  QTFF,
+  StreamTarget,
+  WEBM,
+  WebMOutputFormat,
+  type InputTrack,
+  type StreamTargetChunk,
+} from 'mediabunny';
+import { AppError } from '../../core/errors.js';
+import { LIMITS } from '../../core/limits.js';
+import type { MediaFilePaths, ProcessedMedia } from '../../core/mediaProcessor.js';
+
+export interface RemuxRequest {
+  paths: MediaFilePaths;
+  isWebm: boolean;
+}
+
+const BUFFER_BYTES = 1024 * 1024;
+const PLAYABLE_VIDEO_CODECS = ['avc', 'hevc', 'vp8', 'vp9', 'av1'];
+
+// Warnings about a user's file would interleave with the JSON log.
+Logging.level = LogLevel.Silent;
+
+// mediabunny's FilePathTarget ignores a short write, which is how a disk reports that it is full.
+function createFileTarget(file: FileHandle): StreamTarget {
+  const writable = new WritableStream<StreamTargetChunk>({
+    async write({ data, position }) {
+      for (let offset = 0; offset < data.length;) {
+        const { bytesWritten } = await file.write(data, offset, undefined, position + offset);
+        offset += bytesWritten;
+      }
+    },
+  });
+  return new StreamTarget(writable, { chunked: true, chunkSize: BUFFER_BYTES });
+}
+
+async function selectAudioTracks(input: Input): Promise<InputTrack[]> {
+  const tracks = await input.getAudioTracks();
+  // An iPhone records spatial audio (APAC) as a second encoding of its stereo track's sound.
+  const codecIds = await Promise.all(tracks.map((track) => track.getInternalCodecId()));
+  const otherTracks = tracks.filter((_, index) => codecIds[index] !== 'apac');
+  return otherTracks.length > 0 ? otherTracks : tracks;
+}
+
+async function copyTracks(input: Input, tracks: InputTrack[], output: Output): Promise<void> {
+  // The default estimate comes from the first packets and is too low for a variable frame rate.
+  const getTrackOptions = async (
+    track: InputTrack,
+  ): Promise<{ discard: true } | { maximumPacketCount: number }> =>
+    tracks.includes(track)
+      ? { maximumPacketCount: (await track.computePacketStats()).packetCount }
+      : { discard: true };
+
+  const conversion = await Conversion.init({
+    input,
+    output,
+    video: getTrackOptions,
+    audio: getTrackOptions,
+    copy: { mode: 'forced', shiftTolerance: Infinity },
+    tags: {},
+    showWarnings: false,
+  });
+  const lostTrack = conversion.discardedTracks.find(({ track }) => tracks.includes(track));
+  if (lostTrack) {
+    throw new AppError(
+      'unsupported_codec',
+      `the ${lostTrack.track.type} track cannot be copied: ${lostTrack.reason}`,
+    );
+  }
+  await conversion.execute();
+}
+
+/** Copies the picture and sound, without tags or metadata tracks, into a file with its index first. */
+export async function processVideo({ paths, isWebm }: RemuxRequest): Promise<ProcessedMedia> {
+  const file = await open(paths.full, 'w');
+  const input = new Input({
+    source: new FilePathSource(paths.upload, { maxCacheSize: 2 * BUFFER_BYTES }),
+    formats: isWebm ? [WEBM] : [MP4, QTFF],
+  });
+  try {
+    const videoTrack = await input.getPrimaryVideoTrack();
+    if (!videoTrack) throw new AppError('corrupt_file', 'file has no readable video track');
+    if (!PLAYABLE_VIDEO_CODECS.includes((await videoTrack.getCodec()) ?? '')) {
+      throw new AppError(
+        'unsupported_codec',
+        `the video codec must be one of ${PLAYABLE_VIDEO_CODECS.join(', ')}`,
+      );
+    }
+
+    const tracks = [videoTrack, ...(await selectAudioTracks(input))];
+    const endSec = await input.computeDuration(tracks);
+    const durationSec = endSec - Math.max(0, await input.getFirstTimestamp(tracks));
+    // A camera that stops at the limit overshoots it by a few frames.
+    if (Math.round(durationSec) > LIMITS.videoMaxDurationSec) {
+      throw new AppError(
+        'video_too_long',
+        `video lasts ${Math.round(durationSec)} seconds; the limit is ${LIMITS.videoMaxDurationSec}`,
+      );
+    }
+
+    const format = isWebm ? new WebMOutputFormat() : new Mp4OutputFormat({ fastStart: 'reserve' });
+    await copyTracks(input, tracks, new Output({ format, target: createFileTarget(file) }));
+    return {
+      kind: 'video',
+      mime: format.mimeType,
+      bytes: (await file.stat()).size,
+      width: await videoTrack.getDisplayWidth(),
+      height: await videoTrack.getDisplayHeight(),
+      durationSec: Math.round(durationSec * 1000) / 1000,
+    };
+  } finally {
+    input.dispose();
+    await file.close();
+  }
+}
