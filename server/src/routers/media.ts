@@ -1,0 +1,3 @@
+import type { Route } from '../middleware/route.js';
+
+export const mediaRoutes: Route[] = [];

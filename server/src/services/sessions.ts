@@ -1,0 +1,67 @@
+import { randomUUID, webcrypto } from 'node:crypto';
+
+import { addHours } from 'date-fns/addHours';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { jwtVerify, SignJWT } from 'jose';
+
+import type { AuthenticatedUser } from '../core/authenticatedUser.js';
+import type { AppConfig, AppContext } from '../core/context.js';
+import { LIMITS } from '../core/limits.js';
+import { memoizeByObject } from '../core/memoize.js';
+import type { Executor } from '../db/database.js';
+import { definePreparedQuery } from '../db/preparedQuery.js';
+import { authorColumns, sessions, users, type UserRow } from '../models/users.js';
+
+const ALGORITHM = 'HS256';
+
+// jose imports a raw key again on every call.
+const getSigningKey = memoizeByObject(({ jwtKey }: AppConfig) =>
+  webcrypto.subtle.importKey('raw', Buffer.from(jwtKey), { name: 'HMAC', hash: 'SHA-256' }, false, [
+    'sign',
+    'verify',
+  ]),
+);
+
+const getSessionUserQuery = definePreparedQuery('find_session_user', (executor) =>
+  executor
+    .select({
+      ...authorColumns,
+      sessionId: sessions.id,
+      role: users.role,
+      emailVerified: users.emailVerified,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(and(eq(sessions.id, sql.placeholder('sessionId')), isNull(users.suspendedAt))),
+);
+
+/** Returns the session's token. */
+export async function createSession(
+  context: AppContext,
+  user: Pick<UserRow, 'id' | 'role'>,
+  executor: Executor = context.db,
+): Promise<string> {
+  const id = randomUUID();
+  const createdAt = context.clock.now();
+  const expiresAt = addHours(createdAt, LIMITS.sessionLifetimeHours);
+  await executor.insert(sessions).values({ id, userId: user.id, createdAt, expiresAt });
+  return new SignJWT({ sid: id, role: user.role })
+    .setProtectedHeader({ alg: ALGORITHM })
+    .setSubject(user.id)
+    .setExpirationTime(expiresAt)
+    .sign(await getSigningKey(context.config));
+}
+
+/** Returns null for an invalid, expired or revoked token. The token's `role` claim is ignored. */
+export async function findSessionUser(
+  context: AppContext,
+  token: string,
+): Promise<AuthenticatedUser | null> {
+  const verified = await jwtVerify(token, await getSigningKey(context.config), {
+    algorithms: [ALGORITHM],
+    currentDate: context.clock.now(),
+  }).catch(() => null);
+  if (!verified) return null;
+  const [user] = await getSessionUserQuery(context.db).execute({ sessionId: verified.payload.sid });
+  return user ?? null;
+}
