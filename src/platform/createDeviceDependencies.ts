@@ -16,6 +16,7 @@ export function createDeviceDependencies(
 ): Dependencies {
   return {
     config: { apiUrl: settings.apiUrl, contactEmail: settings.contactEmail },
+    httpAdapter: 'xhr',
     tokenStorage,
     async shareText(message) {
       await Share.share({ message });

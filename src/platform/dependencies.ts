@@ -1,3 +1,4 @@
+import type { ApisauceConfig } from 'apisauce';
 import type { ComponentType } from 'react';
 
 export type AppConfig = {
@@ -99,6 +100,8 @@ export type GoogleSignIn = () => Promise<string | null>;
 /** What the app needs from the device and cannot get from a browser or a test runner. */
 export type Dependencies = {
   config: AppConfig;
+  /** Carries API requests. Screen tests pass the in-memory fake server. */
+  httpAdapter: NonNullable<ApisauceConfig['adapter']>;
   tokenStorage: TokenStorage;
   /** Opens the system share sheet. */
   shareText(message: string): Promise<void>;

@@ -1,0 +1,2 @@
+// Metro compiles the Tailwind stylesheet. Jest has no use for it.
+export {};
