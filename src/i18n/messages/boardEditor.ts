@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const boardEditor = defineMessages({ en: {}, zh: {} });

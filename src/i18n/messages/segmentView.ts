@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const segmentView = defineMessages({ en: {}, zh: {} });

@@ -1,0 +1,38 @@
+import { defineMessages } from '../defineMessages';
+
+export const time = defineMessages({
+  en: {
+    daysHours: '{{days}}d {{hours}}h',
+    days: '{{days}}d',
+    hoursMinutes: '{{hours}}h {{minutes}}m',
+    hours: '{{hours}}h',
+    minutes: '{{minutes}} min',
+    seconds: '{{seconds}} s',
+    left: '{{duration}} left',
+    ago: '{{duration}} ago',
+    justNow: 'just now',
+    expired: 'Expired',
+    dayCount_one: '{{count}} day',
+    dayCount_other: '{{count}} days',
+    hourCount_one: '{{count}} hour',
+    hourCount_other: '{{count}} hours',
+    pattern: { long: "EEEE d MMM 'at' HH:mm", short: 'EEE d MMM, HH:mm', time: 'HH:mm' },
+  },
+  zh: {
+    daysHours: '{{days}} 天 {{hours}} 小时',
+    days: '{{days}} 天',
+    hoursMinutes: '{{hours}} 小时 {{minutes}} 分',
+    hours: '{{hours}} 小时',
+    minutes: '{{minutes}} 分钟',
+    seconds: '{{seconds}} 秒',
+    left: '剩 {{duration}}',
+    ago: '{{duration}}前',
+    justNow: '刚刚',
+    expired: '已过期',
+    dayCount_one: '{{count}} 天',
+    dayCount_other: '{{count}} 天',
+    hourCount_one: '{{count}} 小时',
+    hourCount_other: '{{count}} 小时',
+    pattern: { long: 'M月d日 EEEE HH:mm', short: 'M月d日 EEE HH:mm', time: 'HH:mm' },
+  },
+});
