@@ -24,7 +24,7 @@ export function Avatar({ author, size = 28 }: AvatarProps): ReactElement {
       <Text variant="caption" color="onFill" allowFontScaling={false} style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}>
         {initial}
       </Text>
-      {author.avatarUrl && <Image alt="" source={resolveUrl(author.avatarUrl)} cachePolicy="memory" recyclingKey={author.avatarUrl} style={StyleSheet.absoluteFill} />}
+      {author.avatarUrl && <Image accessibilityLabel="" source={resolveUrl(author.avatarUrl)} cachePolicy="memory" recyclingKey={author.avatarUrl} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -13,6 +13,7 @@ import { useRefreshControl } from './useRefreshControl';
 
 interface PagedListProps<Row> extends Pick<FlashListProps<Row>, 'renderItem' | 'keyExtractor' | 'getItemType' | 'contentContainerStyle'> {
   query: UseInfiniteQueryResult<Row[]>;
+  isRowVisible?: (row: Row) => boolean;
   skeleton: ReactElement;
   emptyState: ReactElement;
 }
@@ -22,12 +23,21 @@ function RowSeparator(): ReactElement {
 }
 
 /** A keyset-paged list with its loading, error, empty and pull-to-refresh states. */
-export function PagedList<Row>({ query, skeleton, emptyState, contentContainerStyle, ...listProps }: PagedListProps<Row>): ReactElement {
+export function PagedList<Row>({ query, isRowVisible, skeleton, emptyState, contentContainerStyle, ...listProps }: PagedListProps<Row>): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const padding = useContentPadding();
   const refreshControl = useRefreshControl(query.refetch);
-  const { data: rows, error, hasNextPage, isFetching, isFetchNextPageError } = query;
+  const { data, error, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = query;
+  const rows = isRowVisible ? data?.filter(isRowVisible) : data;
+  const canLoadMore = hasNextPage && !isFetching && !error;
+  const [endRowCount, setEndRowCount] = useState(0);
+  // Stays true through pages whose rows are all hidden, for which the list reports no new end.
+  const isAtEnd = rows !== undefined && rows.length <= endRowCount;
+
+  useEffect(() => {
+    if (isAtEnd && canLoadMore) void fetchNextPage();
+  }, [isAtEnd, canLoadMore, fetchNextPage, data]);
 
   if (!rows || (rows.length === 0 && !hasNextPage)) {
     const settledState = error ? <RequestErrorState error={error} onRetry={query.refetch} /> : emptyState;
@@ -38,10 +48,6 @@ export function PagedList<Row>({ query, skeleton, emptyState, contentContainerSt
     );
   }
 
-  function loadNextPage(): void {
-    if (hasNextPage && !isFetching && !error) void query.fetchNextPage();
-  }
-
   const header = error && !isFetchNextPageError && (
     <View className="pb-3.5">
       <RequestErrorBanner error={error} onRetry={query.refetch} />
@@ -49,7 +55,7 @@ export function PagedList<Row>({ query, skeleton, emptyState, contentContainerSt
   );
   const footer = hasNextPage && (
     <View className="pt-3.5">
-      {isFetchNextPageError ? <RequestErrorBanner error={error} onRetry={query.fetchNextPage} /> : <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />}
+      {isFetchNextPageError ? <RequestErrorBanner error={error} onRetry={fetchNextPage} /> : <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />}
     </View>
   );
 
@@ -65,7 +71,7 @@ export function PagedList<Row>({ query, skeleton, emptyState, contentContainerSt
       ListHeaderComponent={header || null}
       ListFooterComponent={footer || null}
       refreshControl={refreshControl}
-      onEndReached={loadNextPage}
+      onEndReached={() => setEndRowCount(rows.length)}
       onEndReachedThreshold={1}
     />
   );

@@ -1,0 +1,17 @@
+import '@/global.css';
+
+import type { ReactElement } from 'react';
+
+import { AppProviders } from '@/features/shell/AppProviders';
+import { RootStack } from '@/features/shell/RootStack';
+
+// A screen that a link opens has the tabs beneath it, so Back stays inside the app.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout(): ReactElement {
+  return (
+    <AppProviders>
+      <RootStack />
+    </AppProviders>
+  );
+}

@@ -1,0 +1,57 @@
+import { useMutation, useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import { useAppDispatch } from '@/store/hooks';
+import { itemDeleted, itemReceived } from '@/store/itemActions';
+
+import { useApiClient } from './ApiClientContext';
+import type { Item } from './generated/schema';
+import { deleteItem, getItem } from './items';
+import { queryKeys } from './queryKeys';
+
+// Long enough that a Viewer opened by a lookup does not request the same item again.
+const ITEM_STALE_TIME_MS = 2000;
+
+export function useItemQuery(itemId: string): UseQueryResult<Item> {
+  const api = useApiClient();
+  const dispatch = useAppDispatch();
+
+  return useQuery({
+    queryKey: queryKeys.item(itemId),
+    queryFn: async () => {
+      const item = await getItem(api, itemId);
+      dispatch(itemReceived(item));
+      return item;
+    },
+    staleTime: ITEM_STALE_TIME_MS,
+  });
+}
+
+/** Returns a function that hands an item from any response to every screen that shows it. */
+export function useCacheItem(): (item: Item) => void {
+  const queryClient = useQueryClient();
+  const dispatch = useAppDispatch();
+
+  return useCallback(
+    (item) => {
+      queryClient.setQueryData(queryKeys.item(item.id), item);
+      dispatch(itemReceived(item));
+    },
+    [queryClient, dispatch],
+  );
+}
+
+export function useDeleteItemMutation(): UseMutationResult<void, Error, string> {
+  const api = useApiClient();
+  const queryClient = useQueryClient();
+  const dispatch = useAppDispatch();
+
+  return useMutation({
+    mutationFn: (itemId) => deleteItem(api, itemId),
+    onSuccess: (_result, itemId) => {
+      dispatch(itemDeleted(itemId));
+      void queryClient.invalidateQueries({ queryKey: queryKeys.ownedItems });
+      void queryClient.invalidateQueries({ queryKey: queryKeys.listedPosts });
+    },
+  });
+}
