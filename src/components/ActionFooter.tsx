@@ -15,7 +15,10 @@ export function ActionFooter({ note, children }: ActionFooterProps): ReactElemen
   const paddingBottom = useBottomPadding();
 
   return (
-    <View className="gap-2.5 border-t border-border bg-background px-5 pt-3" style={{ paddingBottom }}>
+    <View
+      className="gap-2.5 border-t border-border bg-background px-5 pt-3"
+      style={{ paddingBottom }}
+    >
       {note ? (
         <Text variant="detail" color="muted" className="text-center">
           {note}

@@ -17,14 +17,32 @@ interface AvatarProps {
 export function Avatar({ author, size = 28 }: AvatarProps): ReactElement {
   const resolveUrl = useResolveUrl();
   const [initial = ''] = author.displayName.toUpperCase();
-  const backgroundColor = AVATAR_COLORS[author.id.charCodeAt(author.id.length - 1) % AVATAR_COLORS.length];
+  const backgroundColor =
+    AVATAR_COLORS[author.id.charCodeAt(author.id.length - 1) % AVATAR_COLORS.length];
 
   return (
-    <View aria-hidden className="items-center justify-center overflow-hidden rounded-full" style={{ width: size, height: size, backgroundColor }}>
-      <Text variant="caption" color="onFill" allowFontScaling={false} style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}>
+    <View
+      aria-hidden
+      className="items-center justify-center overflow-hidden rounded-full"
+      style={{ width: size, height: size, backgroundColor }}
+    >
+      <Text
+        variant="caption"
+        color="onFill"
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}
+      >
         {initial}
       </Text>
-      {author.avatarUrl && <Image accessibilityLabel="" source={resolveUrl(author.avatarUrl)} cachePolicy="memory" recyclingKey={author.avatarUrl} style={StyleSheet.absoluteFill} />}
+      {author.avatarUrl && (
+        <Image
+          accessibilityLabel=""
+          source={resolveUrl(author.avatarUrl)}
+          cachePolicy="memory"
+          recyclingKey={author.avatarUrl}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }

@@ -21,7 +21,10 @@ export function Badge({ label, icon, color = 'muted' }: BadgeProps): ReactElemen
   const backgroundColor = applyOpacity(colors[color], scheme === 'dark' ? 0.14 : 0.07);
 
   return (
-    <View className="min-h-[26px] max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-0.5" style={{ backgroundColor }}>
+    <View
+      className="min-h-[26px] max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-0.5"
+      style={{ backgroundColor }}
+    >
       {icon && <Icon name={icon} color={color} size={14} />}
       <Text variant="caption" color={color} className="shrink">
         {label}

@@ -28,7 +28,10 @@ export function Banner({ icon, color, title, message, action }: BannerProps): Re
     <View
       role="alert"
       className="min-h-[56px] flex-row items-center gap-3 rounded-card border px-4 py-2.5"
-      style={{ backgroundColor: applyOpacity(colors[color], 0.07), borderColor: applyOpacity(colors[color], 0.3) }}
+      style={{
+        backgroundColor: applyOpacity(colors[color], 0.07),
+        borderColor: applyOpacity(colors[color], 0.3),
+      }}
     >
       <Icon name={icon} color={color} />
       <View className="flex-1">

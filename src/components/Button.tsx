@@ -27,7 +27,16 @@ interface ButtonProps {
   className?: string;
 }
 
-export function Button({ label, onPress, variant = 'primary', icon, trailingIcon, isDisabled = false, isLoading = false, className }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  trailingIcon,
+  isDisabled = false,
+  isLoading = false,
+  className,
+}: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const glowStyle = useGlowStyle();
   const appearance = VARIANTS[isDisabled ? 'disabled' : variant];
@@ -51,7 +60,9 @@ export function Button({ label, onPress, variant = 'primary', icon, trailingIcon
       <Text variant="bodyStrong" color={appearance.color} className="shrink text-center">
         {label}
       </Text>
-      {trailingIcon && !isLoading && <Icon name={trailingIcon} color={appearance.color} size={20} />}
+      {trailingIcon && !isLoading && (
+        <Icon name={trailingIcon} color={appearance.color} size={20} />
+      )}
     </Pressable>
   );
 }

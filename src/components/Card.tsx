@@ -3,7 +3,12 @@ import { Children, isValidElement, type ReactElement, type ReactNode } from 'rea
 import { View, type ViewProps } from 'react-native';
 
 export function Card({ className, ...props }: ViewProps): ReactElement {
-  return <View className={clsx('overflow-hidden rounded-card border border-border bg-card', className)} {...props} />;
+  return (
+    <View
+      className={clsx('overflow-hidden rounded-card border border-border bg-card', className)}
+      {...props}
+    />
+  );
 }
 
 /** A Card with a hairline between its children. */
@@ -11,7 +16,10 @@ export function DividedCard({ children }: { children: ReactNode }): ReactElement
   return (
     <Card>
       {Children.toArray(children).map((child, index) => (
-        <View key={isValidElement(child) ? child.key : index} className={clsx(index > 0 && 'border-t border-border')}>
+        <View
+          key={isValidElement(child) ? child.key : index}
+          className={clsx(index > 0 && 'border-t border-border')}
+        >
           {child}
         </View>
       ))}

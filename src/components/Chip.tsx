@@ -25,7 +25,13 @@ export function Chip({ label, isSelected, onPress, icon }: ChipProps): ReactElem
   }
 
   return (
-    <Pressable role="radio" aria-label={label} aria-checked={isSelected} onPress={handlePress} className="max-w-full py-1 active:opacity-70">
+    <Pressable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={handlePress}
+      className="max-w-full py-1 active:opacity-70"
+    >
       <View
         className={clsx(
           'min-h-[38px] min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1',

@@ -18,7 +18,15 @@ interface ConfirmSheetProps {
 }
 
 /** Asks before a destructive action. */
-export function ConfirmSheet({ title, message, confirmLabel, onConfirm, onClose, isPending, error }: ConfirmSheetProps): ReactElement {
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  onConfirm,
+  onClose,
+  isPending,
+  error,
+}: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
 
   return (

@@ -16,7 +16,13 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, color, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  color,
+  children,
+}: EmptyStateProps): ReactElement {
   return (
     <View className="w-full max-w-[340px] grow items-center justify-center gap-2 self-center py-8">
       <IconTile icon={icon} color={color} size={76} />

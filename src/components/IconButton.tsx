@@ -17,14 +17,25 @@ interface IconButtonProps {
   className?: string;
 }
 
-export function IconButton({ icon, label, onPress, color, isDisabled = false, className }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  isDisabled = false,
+  className,
+}: IconButtonProps): ReactElement {
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={clsx('h-11 w-11 items-center justify-center rounded-full active:opacity-60', isDisabled && 'opacity-40', className)}
+      className={clsx(
+        'h-11 w-11 items-center justify-center rounded-full active:opacity-60',
+        isDisabled && 'opacity-40',
+        className,
+      )}
     >
       <Icon name={icon} color={color} />
     </Pressable>

@@ -15,7 +15,12 @@ interface IconTileProps {
   isRound?: boolean;
 }
 
-export function IconTile({ icon, color = 'accent', size = 44, isRound = false }: IconTileProps): ReactElement {
+export function IconTile({
+  icon,
+  color = 'accent',
+  size = 44,
+  isRound = false,
+}: IconTileProps): ReactElement {
   const { colors } = useTheme();
 
   return (

@@ -14,7 +14,11 @@ interface InlineMessageProps {
 }
 
 /** A hint or error under a control. A `danger` message is announced to screen readers. */
-export function InlineMessage({ message, color = 'muted', icon }: InlineMessageProps): ReactElement {
+export function InlineMessage({
+  message,
+  color = 'muted',
+  icon,
+}: InlineMessageProps): ReactElement {
   const isError = color === 'danger';
   const iconName = icon ?? (isError ? 'error-outline' : undefined);
   useAnnouncement(isError ? message : undefined);

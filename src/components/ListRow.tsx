@@ -22,7 +22,14 @@ interface ListRowProps {
 const ROW_CLASSES = 'min-h-[56px] flex-row items-center gap-3 px-4 py-3';
 
 /** A row inside a Card or DividedCard. */
-export function ListRow({ title, subtitle, icon, color, trailing, onPress }: ListRowProps): ReactElement {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  color,
+  trailing,
+  onPress,
+}: ListRowProps): ReactElement {
   const content = (
     <>
       {icon && <IconTile icon={icon} color={color} size={subtitle ? 44 : 36} />}
@@ -43,7 +50,11 @@ export function ListRow({ title, subtitle, icon, color, trailing, onPress }: Lis
   if (!onPress) return <View className={ROW_CLASSES}>{content}</View>;
 
   return (
-    <Pressable role="button" onPress={() => onPress()} className={`${ROW_CLASSES} active:opacity-60`}>
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className={`${ROW_CLASSES} active:opacity-60`}
+    >
       {content}
     </Pressable>
   );

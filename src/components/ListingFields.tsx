@@ -24,13 +24,26 @@ export function ListingFields({ value, onChange }: ListingFieldsProps): ReactEle
   return (
     <View className="gap-1.5">
       <SectionLabel label={t('listing.categoryLabel')} />
-      <View role="radiogroup" aria-label={t('listing.categoryLabel')} className="flex-row flex-wrap gap-x-2">
+      <View
+        role="radiogroup"
+        aria-label={t('listing.categoryLabel')}
+        className="flex-row flex-wrap gap-x-2"
+      >
         {CATEGORIES.map((category) => (
-          <Chip key={category} icon={CATEGORY_ICONS[category]} label={t(`listing.category.${category}`)} isSelected={category === value.category} onPress={() => onChange({ ...value, category })} />
+          <Chip
+            key={category}
+            icon={CATEGORY_ICONS[category]}
+            label={t(`listing.category.${category}`)}
+            isSelected={category === value.category}
+            onPress={() => onChange({ ...value, category })}
+          />
         ))}
       </View>
       <SectionLabel label={t('listing.languageLabel')} />
-      <LanguageSwitch value={value.language} onChange={(language) => onChange({ ...value, language })} />
+      <LanguageSwitch
+        value={value.language}
+        onChange={(language) => onChange({ ...value, language })}
+      />
     </View>
   );
 }

@@ -15,12 +15,18 @@ interface NavigationBarProps {
   actions?: ReactNode;
 }
 
-export function NavigationBar({ title, onBack = navigateBack, actions }: NavigationBarProps): ReactElement {
+export function NavigationBar({
+  title,
+  onBack = navigateBack,
+  actions,
+}: NavigationBarProps): ReactElement {
   const { t } = useTranslation();
 
   return (
     <View className="min-h-[56px] flex-row items-center px-2">
-      <View className="min-w-[88px] flex-row">{onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />}</View>
+      <View className="min-w-[88px] flex-row">
+        {onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />}
+      </View>
       <View className="flex-1">
         {title ? (
           <Text role="heading" variant="bodyStrong" numberOfLines={2} className="text-center">

@@ -11,7 +11,10 @@ import { useTheme } from './Theme';
 import { useContentPadding } from './useContentPadding';
 import { useRefreshControl } from './useRefreshControl';
 
-interface PagedListProps<Row> extends Pick<FlashListProps<Row>, 'renderItem' | 'keyExtractor' | 'getItemType' | 'contentContainerStyle'> {
+interface PagedListProps<Row> extends Pick<
+  FlashListProps<Row>,
+  'renderItem' | 'keyExtractor' | 'getItemType' | 'contentContainerStyle'
+> {
   query: UseInfiniteQueryResult<Row[]>;
   isRowVisible?: (row: Row) => boolean;
   skeleton: ReactElement;
@@ -23,7 +26,14 @@ function RowSeparator(): ReactElement {
 }
 
 /** A keyset-paged list with its loading, error, empty and pull-to-refresh states. */
-export function PagedList<Row>({ query, isRowVisible, skeleton, emptyState, contentContainerStyle, ...listProps }: PagedListProps<Row>): ReactElement {
+export function PagedList<Row>({
+  query,
+  isRowVisible,
+  skeleton,
+  emptyState,
+  contentContainerStyle,
+  ...listProps
+}: PagedListProps<Row>): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const padding = useContentPadding();
@@ -40,9 +50,16 @@ export function PagedList<Row>({ query, isRowVisible, skeleton, emptyState, cont
   }, [isAtEnd, canLoadMore, fetchNextPage, data]);
 
   if (!rows || (rows.length === 0 && !hasNextPage)) {
-    const settledState = error ? <RequestErrorState error={error} onRetry={query.refetch} /> : emptyState;
+    const settledState = error ? (
+      <RequestErrorState error={error} onRetry={query.refetch} />
+    ) : (
+      emptyState
+    );
     return (
-      <ScreenScrollView refreshControl={refreshControl} contentContainerStyle={contentContainerStyle}>
+      <ScreenScrollView
+        refreshControl={refreshControl}
+        contentContainerStyle={contentContainerStyle}
+      >
         {query.isPending ? skeleton : settledState}
       </ScreenScrollView>
     );
@@ -55,7 +72,11 @@ export function PagedList<Row>({ query, isRowVisible, skeleton, emptyState, cont
   );
   const footer = hasNextPage && (
     <View className="pt-3.5">
-      {isFetchNextPageError ? <RequestErrorBanner error={error} onRetry={fetchNextPage} /> : <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />}
+      {isFetchNextPageError ? (
+        <RequestErrorBanner error={error} onRetry={fetchNextPage} />
+      ) : (
+        <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
+      )}
     </View>
   );
 

@@ -18,8 +18,19 @@ export function ProgressBar({ fraction, label, color = 'accent' }: ProgressBarPr
   const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
 
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} className="h-1 overflow-hidden rounded-full bg-border">
-      <View className="h-1 rounded-full" style={{ width: `${percent}%`, backgroundColor: colors[color] }} />
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className="h-1 overflow-hidden rounded-full bg-border"
+    >
+      <View
+        className="h-1 rounded-full"
+        style={{ width: `${percent}%`, backgroundColor: colors[color] }}
+      />
     </View>
   );
 }

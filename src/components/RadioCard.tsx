@@ -25,12 +25,20 @@ export function RadioCard({ title, subtitle, isSelected, onPress }: RadioCardPro
       role="radio"
       aria-checked={isSelected}
       onPress={handlePress}
-      className={clsx('rounded-card border bg-control active:opacity-70', isSelected ? 'border-accent' : 'border-border')}
+      className={clsx(
+        'rounded-card border bg-control active:opacity-70',
+        isSelected ? 'border-accent' : 'border-border',
+      )}
     >
       <ListRow
         title={title}
         subtitle={subtitle}
-        trailing={<Icon name={isSelected ? 'check-circle' : 'radio-button-unchecked'} color={isSelected ? 'accent' : 'muted'} />}
+        trailing={
+          <Icon
+            name={isSelected ? 'check-circle' : 'radio-button-unchecked'}
+            color={isSelected ? 'accent' : 'muted'}
+          />
+        }
       />
     </Pressable>
   );

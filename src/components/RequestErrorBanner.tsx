@@ -18,7 +18,15 @@ export function RequestErrorBanner({ error, onRetry }: RequestErrorBannerProps):
   const action = onRetry && { label: t('common.retry'), onPress: onRetry };
 
   if (hasErrorCode(error, 'network_error')) {
-    return <Banner icon="wifi-off" color="warning" title={t('common.offlineTitle')} message={message} action={action} />;
+    return (
+      <Banner
+        icon="wifi-off"
+        color="warning"
+        title={t('common.offlineTitle')}
+        message={message}
+        action={action}
+      />
+    );
   }
   return <Banner icon="error-outline" color="danger" message={message} action={action} />;
 }

@@ -22,7 +22,10 @@ export function Screen({ children }: { children: ReactNode }): ReactElement {
   return (
     <View className="flex-1 bg-background">
       <LinearGradient colors={[colors.backgroundTint, colors.background]} style={styles.gradient} />
-      <KeyboardAvoidingView behavior="padding" style={[styles.content, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.content, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+      >
         {children}
       </KeyboardAvoidingView>
     </View>

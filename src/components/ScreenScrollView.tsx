@@ -8,7 +8,10 @@ interface ScreenScrollViewProps extends ScrollViewProps {
 }
 
 /** The scrolling body of a Screen, with the standard padding and gap. */
-export function ScreenScrollView({ contentContainerStyle, ...props }: ScreenScrollViewProps): ReactElement {
+export function ScreenScrollView({
+  contentContainerStyle,
+  ...props
+}: ScreenScrollViewProps): ReactElement {
   const padding = useContentPadding();
 
   return (

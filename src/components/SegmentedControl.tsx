@@ -14,14 +14,23 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function SegmentedControl<Value extends string>({ label, options, value, onChange }: SegmentedControlProps<Value>): ReactElement {
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
   function selectOption(selectedValue: Value): void {
     playSelectionHaptic();
     onChange(selectedValue);
   }
 
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-full border border-border bg-control px-1">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row rounded-full border border-border bg-control px-1"
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -32,8 +41,17 @@ export function SegmentedControl<Value extends string>({ label, options, value, 
             onPress={() => selectOption(option.value)}
             className="min-h-11 shrink grow py-1 active:opacity-70"
           >
-            <View className={clsx('grow justify-center rounded-full px-3.5', isSelected ? 'bg-accentFill' : 'bg-control')}>
-              <Text variant="detailStrong" color={isSelected ? 'onFill' : 'muted'} className="text-center">
+            <View
+              className={clsx(
+                'grow justify-center rounded-full px-3.5',
+                isSelected ? 'bg-accentFill' : 'bg-control',
+              )}
+            >
+              <Text
+                variant="detailStrong"
+                color={isSelected ? 'onFill' : 'muted'}
+                className="text-center"
+              >
                 {option.label}
               </Text>
             </View>

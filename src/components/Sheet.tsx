@@ -1,4 +1,9 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
 import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, View } from 'react-native';
@@ -24,14 +29,27 @@ interface SheetProps {
 }
 
 function renderBackdrop(props: BottomSheetBackdropProps): ReactElement {
-  return <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.6} />;
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+    />
+  );
 }
 
 /**
  * A bottom sheet that is open for as long as it is mounted: `{isOpen && <Sheet … />}`. Its content
  * renders in a portal, outside the navigator, so route hooks belong in the component above it.
  */
-export function Sheet({ title, onClose, isFullHeight = false, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  onClose,
+  isFullHeight = false,
+  children,
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
@@ -65,12 +83,29 @@ export function Sheet({ title, onClose, isFullHeight = false, children }: SheetP
   }
 
   const content = (
-    <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} className="grow gap-3" style={{ paddingHorizontal: SCREEN_PADDING, paddingBottom, flex: isFullHeight ? 1 : undefined }}>
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      className="grow gap-3"
+      style={{
+        paddingHorizontal: SCREEN_PADDING,
+        paddingBottom,
+        flex: isFullHeight ? 1 : undefined,
+      }}
+    >
       <View className="flex-row items-center gap-2">
         <Text role="heading" variant="title" className="flex-1">
           {title}
         </Text>
-        <IconButton icon="close" color="muted" label={t('common.close')} onPress={onClose} className="-mr-2.5" />
+        <IconButton
+          icon="close"
+          color="muted"
+          label={t('common.close')}
+          onPress={onClose}
+          className="-mr-2.5"
+        />
       </View>
       {children}
     </View>
@@ -93,7 +128,11 @@ export function Sheet({ title, onClose, isFullHeight = false, children }: SheetP
       handleIndicatorStyle={{ backgroundColor: colors.muted, opacity: 0.5, width: 40 }}
       onDismiss={handleDismiss}
     >
-      {isFullHeight ? content : <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>}
+      {isFullHeight ? (
+        content
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
+      )}
     </BottomSheetModal>
   );
 }

@@ -20,7 +20,11 @@ export function SignInPrompt(props: SignInPromptProps): ReactElement {
   return (
     <EmptyState {...props}>
       <Button label={t('common.signUp')} onPress={() => router.push('/sign-up')} />
-      <Button variant="secondary" label={t('common.signIn')} onPress={() => router.push('/sign-in')} />
+      <Button
+        variant="secondary"
+        label={t('common.signIn')}
+        onPress={() => router.push('/sign-in')}
+      />
     </EmptyState>
   );
 }

@@ -19,7 +19,12 @@ export function Skeleton({ className, children }: SkeletonProps): ReactElement {
   }, [opacity]);
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={{ opacity }}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={{ opacity }}
+    >
       <View className={className}>{children}</View>
     </Animated.View>
   );

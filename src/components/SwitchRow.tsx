@@ -37,7 +37,14 @@ export function SwitchRow({ title, subtitle, isOn, onChange }: SwitchRowProps): 
   );
 
   return (
-    <Pressable role="switch" aria-label={title} accessibilityHint={subtitle} aria-checked={isOn} onPress={toggleSwitch} className="active:opacity-70">
+    <Pressable
+      role="switch"
+      aria-label={title}
+      accessibilityHint={subtitle}
+      aria-checked={isOn}
+      onPress={toggleSwitch}
+      className="active:opacity-70"
+    >
       <ListRow title={title} subtitle={subtitle} trailing={track} />
     </Pressable>
   );

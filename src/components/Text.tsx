@@ -28,7 +28,13 @@ export interface TextProps extends NativeTextProps {
   color?: ColorName;
 }
 
-export function Text({ variant = 'body', color = 'foreground', className, style, ...props }: TextProps): ReactElement {
+export function Text({
+  variant = 'body',
+  color = 'foreground',
+  className,
+  style,
+  ...props
+}: TextProps): ReactElement {
   const { colors } = useTheme();
   const isTitle = variant === 'display' || variant === 'title';
 

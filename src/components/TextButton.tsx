@@ -17,7 +17,14 @@ interface TextButtonProps {
   className?: string;
 }
 
-export function TextButton({ label, onPress, icon, color = 'accent', isDisabled = false, className }: TextButtonProps): ReactElement {
+export function TextButton({
+  label,
+  onPress,
+  icon,
+  color = 'accent',
+  isDisabled = false,
+  className,
+}: TextButtonProps): ReactElement {
   const contentColor = isDisabled ? 'muted' : color;
 
   return (
@@ -26,7 +33,10 @@ export function TextButton({ label, onPress, icon, color = 'accent', isDisabled 
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={clsx('min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 active:opacity-60', className)}
+      className={clsx(
+        'min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 active:opacity-60',
+        className,
+      )}
     >
       {icon && <Icon name={icon} color={contentColor} size={18} />}
       <Text variant="rowStrong" color={contentColor} className="shrink text-center">

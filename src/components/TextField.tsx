@@ -29,19 +29,41 @@ export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, isLabelHidden = false, characterLimit, labelAction, trailing, hint, error, className, onFocus, onBlur, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  isLabelHidden = false,
+  characterLimit,
+  labelAction,
+  trailing,
+  hint,
+  error,
+  className,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderClass = isFocused ? 'border-accent' : 'border-border';
-  const counter = characterLimit && <CharacterCounter text={inputProps.value ?? ''} limit={characterLimit} />;
+  const counter = characterLimit && (
+    <CharacterCounter text={inputProps.value ?? ''} limit={characterLimit} />
+  );
 
   return (
     <View className="gap-1.5">
       {!isLabelHidden && <SectionLabel label={label} trailing={labelAction ?? counter} />}
-      <View className={clsx('flex-row items-center rounded-[26px] border bg-control', error ? 'border-danger' : validBorderClass)}>
+      <View
+        className={clsx(
+          'flex-row items-center rounded-[26px] border bg-control',
+          error ? 'border-danger' : validBorderClass,
+        )}
+      >
         <TextInput
           aria-label={label}
-          className={clsx('min-w-0 flex-1 px-5 py-3.5 font-regular text-[16px] text-foreground', className ?? 'min-h-[50px]')}
+          className={clsx(
+            'min-w-0 flex-1 px-5 py-3.5 font-regular text-[16px] text-foreground',
+            className ?? 'min-h-[50px]',
+          )}
           placeholderTextColor={colors.muted}
           selectionColor={colors.accent}
           keyboardAppearance={scheme}

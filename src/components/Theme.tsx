@@ -8,7 +8,10 @@ import { getRgbChannels } from '@/utils/color';
 const ColorSchemeContext = createContext<ColorScheme>('light');
 
 function createColorVariables(colors: Colors): Record<string, string> {
-  const entries = Object.entries(colors).map(([name, color]) => [`--color-${name}`, getRgbChannels(color)]);
+  const entries = Object.entries(colors).map(([name, color]) => [
+    `--color-${name}`,
+    getRgbChannels(color),
+  ]);
   return vars(Object.fromEntries(entries));
 }
 

@@ -1,4 +1,12 @@
-import { createContext, use, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,7 +32,13 @@ interface ToastControls {
 const ToastContext = createContext<ToastControls | null>(null);
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: 20, right: 20, alignItems: 'center', pointerEvents: 'none' },
+  container: {
+    position: 'absolute',
+    left: 20,
+    right: 20,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
   shadow: { boxShadow: '0 8px 24px #00000040' },
 });
 
@@ -33,8 +47,16 @@ function Toast({ type, message }: ToastContent): ReactElement {
   useAnnouncement(message);
 
   return (
-    <Animated.View entering={FadeInUp} exiting={FadeOutUp} style={[styles.container, { top: top + 8 }]}>
-      <View role="status" className="flex-row items-center gap-2 rounded-card bg-foreground px-4 py-3" style={styles.shadow}>
+    <Animated.View
+      entering={FadeInUp}
+      exiting={FadeOutUp}
+      style={[styles.container, { top: top + 8 }]}
+    >
+      <View
+        role="status"
+        className="flex-row items-center gap-2 rounded-card bg-foreground px-4 py-3"
+        style={styles.shadow}
+      >
         <Icon name={type === 'success' ? 'check-circle' : 'error'} color="background" size={20} />
         <Text variant="rowStrong" color="background" className="shrink">
           {message}

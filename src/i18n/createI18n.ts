@@ -22,7 +22,27 @@ import { shell } from './messages/shell';
 import { time } from './messages/time';
 import { viewer } from './messages/viewer';
 
-const MESSAGES = { admin, auth, boardEditor, common, create, discover, errors, interaction, legal, listing, myItems, open, profile, segmentEditor, segmentView, share, shell, time, viewer };
+const MESSAGES = {
+  admin,
+  auth,
+  boardEditor,
+  common,
+  create,
+  discover,
+  errors,
+  interaction,
+  legal,
+  listing,
+  myItems,
+  open,
+  profile,
+  segmentEditor,
+  segmentView,
+  share,
+  shell,
+  time,
+  viewer,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -40,7 +40,9 @@ export function formatTimeAgo(t: TFunction, timestamp: string): string {
 
 /** Formats a lifetime or extension preset: "24 hours", "3 days". */
 export function formatPresetHours(t: TFunction, hours: number): string {
-  return hours > 24 ? t('time.dayCount', { count: hours / 24 }) : t('time.hourCount', { count: hours });
+  return hours > 24
+    ? t('time.dayCount', { count: hours / 24 })
+    : t('time.hourCount', { count: hours });
 }
 
 /** Formats a moment in the phone's time zone. */

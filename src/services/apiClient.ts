@@ -10,7 +10,13 @@ import { RequestError } from '@/utils/requestError';
 import { synchronizeServerClock } from '@/utils/serverClock';
 
 import type { ApiError, paths } from './generated/schema';
-import type { HttpMethod, PathWithMethod, RequestBody, RequestParameters, ResponseBody } from './operationTypes';
+import type {
+  HttpMethod,
+  PathWithMethod,
+  RequestBody,
+  RequestParameters,
+  ResponseBody,
+} from './operationTypes';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
@@ -30,8 +36,15 @@ type UploadPath = '/media' | '/me/avatar';
 
 /** Both methods resolve to the response body and reject with a RequestError. */
 export interface ApiClient {
-  request<Method extends HttpMethod, Path extends PathWithMethod<Method>>(method: Method, path: Path, options?: RequestOptions<paths[Path][Method]>): Promise<ResponseBody<paths[Path][Method]>>;
-  upload<Path extends UploadPath>(path: Path, upload: Upload): Promise<ResponseBody<paths[Path]['post']>>;
+  request<Method extends HttpMethod, Path extends PathWithMethod<Method>>(
+    method: Method,
+    path: Path,
+    options?: RequestOptions<paths[Path][Method]>,
+  ): Promise<ResponseBody<paths[Path][Method]>>;
+  upload<Path extends UploadPath>(
+    path: Path,
+    upload: Upload,
+  ): Promise<ResponseBody<paths[Path]['post']>>;
 }
 
 interface HttpResponse {
@@ -41,7 +54,9 @@ interface HttpResponse {
 }
 
 function fillPathParameters(path: string, parameters: unknown): string {
-  return path.replace(/\{(\w+)\}/g, (_match, name: string) => encodeURIComponent((parameters as Record<string, string>)[name] ?? ''));
+  return path.replace(/\{(\w+)\}/g, (_match, name: string) =>
+    encodeURIComponent((parameters as Record<string, string>)[name] ?? ''),
+  );
 }
 
 function parseJson(text: string): unknown {
@@ -54,15 +69,23 @@ function parseJson(text: string): unknown {
 
 function createRequestError({ status, body, retryAfter }: HttpResponse): RequestError {
   // A body without a code comes from a proxy or a captive portal, not from the API.
-  const { code = status === 413 ? 'payload_too_large' : 'service_unavailable', mediaIds } = (body ?? {}) as Partial<ApiError>;
-  return new RequestError(code, { status, mediaIds, retryAfterSec: Number(retryAfter) || undefined });
+  const { code = status === 413 ? 'payload_too_large' : 'service_unavailable', mediaIds } = (body ??
+    {}) as Partial<ApiError>;
+  return new RequestError(code, {
+    status,
+    mediaIds,
+    retryAfterSec: Number(retryAfter) || undefined,
+  });
 }
 
 export function createApiClient(dependencies: Dependencies, store: AppStore): ApiClient {
   const { apiUrl } = dependencies.config;
   const http = create({ baseURL: apiUrl, adapter: dependencies.httpAdapter });
 
-  function createHeaders({ itemId, idempotencyKey }: Pick<RequestOptions<never>, 'itemId' | 'idempotencyKey'> = {}): Record<string, string> {
+  function createHeaders({
+    itemId,
+    idempotencyKey,
+  }: Pick<RequestOptions<never>, 'itemId' | 'idempotencyKey'> = {}): Record<string, string> {
     const state = store.getState();
     const token = selectToken(state);
     const itemToken = itemId && selectRecentPhrase(state, itemId)?.itemToken;
@@ -109,9 +132,11 @@ export function createApiClient(dependencies: Dependencies, store: AppStore): Ap
 
     async upload(path, upload) {
       const headers = createHeaders();
-      const { status, body } = await dependencies.uploadFile({ ...upload, url: apiUrl + path, headers }).catch(() => {
-        throw new RequestError('network_error');
-      });
+      const { status, body } = await dependencies
+        .uploadFile({ ...upload, url: apiUrl + path, headers })
+        .catch(() => {
+          throw new RequestError('network_error');
+        });
 
       return readBody({ status, body: parseJson(body) }, headers);
     },

@@ -7,6 +7,10 @@ export interface DiscoverFilter {
   category?: Category;
 }
 
-export function listListedPosts(api: ApiClient, { language, category }: DiscoverFilter, cursor?: string): Promise<ListedPostPage> {
+export function listListedPosts(
+  api: ApiClient,
+  { language, category }: DiscoverFilter,
+  cursor?: string,
+): Promise<ListedPostPage> {
   return api.request('get', '/discover', { query: { lang: language, category, cursor } });
 }

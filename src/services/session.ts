@@ -9,7 +9,10 @@ import { sessionEnded, sessionStarted } from '@/store/sessionSlice';
 import { getServerTime } from '@/utils/serverClock';
 
 /** Signs in from the stored token and profile, without a request, so that it works offline. */
-export async function restoreSession(store: AppStore, { tokenStorage }: Dependencies): Promise<void> {
+export async function restoreSession(
+  store: AppStore,
+  { tokenStorage }: Dependencies,
+): Promise<void> {
   const user = selectUser(store.getState());
   // The iOS keychain outlives an uninstall, so a token without a stored profile is not used.
   if (!user) return;
@@ -28,7 +31,11 @@ function isTokenCurrent(token: string, userId: string): boolean {
 }
 
 /** Keeps the keychain and the query cache in step with the session. */
-export function observeSession(store: AppStore, queryClient: QueryClient, { tokenStorage, reportError }: Dependencies): void {
+export function observeSession(
+  store: AppStore,
+  queryClient: QueryClient,
+  { tokenStorage, reportError }: Dependencies,
+): void {
   store.dispatch(
     addListener({
       actionCreator: sessionStarted,

@@ -8,5 +8,7 @@ import { usePagedQuery } from './usePagedQuery';
 
 export function useListedPostsQuery(filter: DiscoverFilter): UseInfiniteQueryResult<ListedPost[]> {
   const api = useApiClient();
-  return usePagedQuery([...queryKeys.listedPosts, filter], (cursor) => listListedPosts(api, filter, cursor));
+  return usePagedQuery([...queryKeys.listedPosts, filter], (cursor) =>
+    listListedPosts(api, filter, cursor),
+  );
 }

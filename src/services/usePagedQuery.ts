@@ -1,4 +1,9 @@
-import { useInfiniteQuery, type InfiniteData, type QueryKey, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 
 export interface Page<Row> {
   items: Row[];
@@ -10,7 +15,10 @@ function flattenPages<Row>({ pages }: InfiniteData<Page<Row>>): Row[] {
 }
 
 /** Loads a keyset-paged list. `data` is the rows of all loaded pages. */
-export function usePagedQuery<Row>(queryKey: QueryKey, fetchPage: (cursor: string | undefined) => Promise<Page<Row>>): UseInfiniteQueryResult<Row[]> {
+export function usePagedQuery<Row>(
+  queryKey: QueryKey,
+  fetchPage: (cursor: string | undefined) => Promise<Page<Row>>,
+): UseInfiniteQueryResult<Row[]> {
   return useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam),

@@ -1,5 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { combineSlices, configureStore, createListenerMiddleware, type EnhancedStore, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
+import {
+  combineSlices,
+  configureStore,
+  createListenerMiddleware,
+  type EnhancedStore,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import { REMEMBER_REHYDRATED, rememberEnhancer, rememberReducer } from 'redux-remember';
 
 import { accountSlice } from './accountSlice';
@@ -14,7 +21,16 @@ import { sessionSlice } from './sessionSlice';
 import { uploadsSlice } from './uploadsSlice';
 
 /** Each is stored as JSON under `sayso:<name>`. Changing a shape needs a migration. */
-const PERSISTED_SLICES = [accountSlice, blockedAuthorsSlice, boardEditsSlice, deviceSlice, draftsSlice, ownedItemsSlice, preferencesSlice, recentPhrasesSlice] as const;
+const PERSISTED_SLICES = [
+  accountSlice,
+  blockedAuthorsSlice,
+  boardEditsSlice,
+  deviceSlice,
+  draftsSlice,
+  ownedItemsSlice,
+  preferencesSlice,
+  recentPhrasesSlice,
+] as const;
 
 const rootReducer = combineSlices(...PERSISTED_SLICES, sessionSlice, uploadsSlice);
 
@@ -28,9 +44,15 @@ export function createStore(onStorageError: (error: unknown) => void): Promise<A
   const persistedKeys = PERSISTED_SLICES.map((slice) => slice.name);
   const store = configureStore({
     reducer: rememberReducer(rootReducer),
-    middleware: (getDefaultMiddleware) => getDefaultMiddleware().prepend(listenerMiddleware.middleware),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware().prepend(listenerMiddleware.middleware),
     enhancers: (getDefaultEnhancers) =>
-      getDefaultEnhancers().prepend(rememberEnhancer(AsyncStorage, persistedKeys, { prefix: 'sayso:', errorHandler: onStorageError })),
+      getDefaultEnhancers().prepend(
+        rememberEnhancer(AsyncStorage, persistedKeys, {
+          prefix: 'sayso:',
+          errorHandler: onStorageError,
+        }),
+      ),
   });
 
   return new Promise((resolve) => {

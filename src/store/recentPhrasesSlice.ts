@@ -33,7 +33,9 @@ export const recentPhrasesSlice = createSlice({
         const entry = state.find(({ itemId }) => itemId === item.id);
         if (entry) entry.expiresAt = item.expiresAt;
       })
-      .addMatcher(isAnyOf(itemBecameUnavailable, itemDeleted), (state, { payload }) => state.filter(({ itemId }) => itemId !== payload));
+      .addMatcher(isAnyOf(itemBecameUnavailable, itemDeleted), (state, { payload }) =>
+        state.filter(({ itemId }) => itemId !== payload),
+      );
   },
   selectors: {
     selectRecentPhrases: (state) => state,

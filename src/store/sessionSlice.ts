@@ -21,8 +21,14 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    sessionStarted: (_state, { payload }: PayloadAction<Session>) => ({ token: payload.token, hasExpired: false }),
-    sessionEnded: (_state, { payload }: PayloadAction<SessionEnd>) => ({ token: null, hasExpired: payload.reason === 'expired' }),
+    sessionStarted: (_state, { payload }: PayloadAction<Session>) => ({
+      token: payload.token,
+      hasExpired: false,
+    }),
+    sessionEnded: (_state, { payload }: PayloadAction<SessionEnd>) => ({
+      token: null,
+      hasExpired: payload.reason === 'expired',
+    }),
     sessionExpiryHandled: (state) => {
       state.hasExpired = false;
     },

@@ -19,7 +19,10 @@ export function DiscoverScreen(): ReactElement {
 
   return (
     <Screen>
-      <TabHeader title={t('discover.title')} trailing={<LanguageSwitch value={language} onChange={setSelectedLanguage} />} />
+      <TabHeader
+        title={t('discover.title')}
+        trailing={<LanguageSwitch value={language} onChange={setSelectedLanguage} />}
+      />
       <CategoryChips value={category} onChange={setCategory} />
       <ListedPostList
         // Each filter starts scrolled to the top.

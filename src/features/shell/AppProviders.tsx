@@ -22,7 +22,7 @@ function InterfaceProviders({ children }: { children: ReactNode }): ReactElement
   const preferences = useAppSelector(selectPreferences);
 
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView testID="app-root">
       <KeyboardProvider>
         <AppearanceProvider preferences={preferences}>
           <ToastProvider>

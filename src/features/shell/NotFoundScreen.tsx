@@ -13,7 +13,11 @@ export function NotFoundScreen(): ReactElement {
   return (
     <Screen>
       <ScreenScrollView>
-        <EmptyState icon="link-off" title={t('shell.notFoundTitle')} message={t('shell.notFoundMessage')}>
+        <EmptyState
+          icon="link-off"
+          title={t('shell.notFoundTitle')}
+          message={t('shell.notFoundMessage')}
+        >
           <Button label={t('shell.goHome')} onPress={() => router.dismissTo('/')} />
         </EmptyState>
       </ScreenScrollView>

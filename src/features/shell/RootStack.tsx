@@ -8,5 +8,10 @@ import { CrashBoundary } from './components/CrashBoundary';
 export function RootStack(): ReactElement {
   const { colors } = useTheme();
 
-  return <Stack screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>} screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />;
+  return (
+    <Stack
+      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+    />
+  );
 }

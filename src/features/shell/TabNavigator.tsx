@@ -15,7 +15,11 @@ export function TabNavigator(): ReactElement {
 
   return (
     <TabBarInsetContext value={bottomOffset + TAB_BAR_HEIGHT}>
-      <Tabs screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>} screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} bottomOffset={bottomOffset} />}>
+      <Tabs
+        screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} bottomOffset={bottomOffset} />}
+      >
         <Tabs.Screen name="index" />
       </Tabs>
     </TabBarInsetContext>

@@ -5,7 +5,8 @@ export const errors = defineMessages({
   en: {
     network_error: 'Can’t reach Sayso. Check your connection and try again.',
     invalid_request: 'Something in there can’t be saved. Check what you entered and try again.',
-    invalid_phrase: 'Use {{limits.phraseMinWords}} to {{limits.phraseMaxWords}} words, or {{limits.phraseMinLength}} to {{limits.phraseMaxLength}} characters.',
+    invalid_phrase:
+      'Use {{limits.phraseMinWords}} to {{limits.phraseMaxWords}} words, or {{limits.phraseMinLength}} to {{limits.phraseMaxLength}} characters.',
     invalid_expiry: 'Pick a time between 1 hour and 7 days from now.',
     invalid_code: 'That code isn’t right. Check the email and try again.',
     code_expired: 'That code no longer works. Ask for a new one.',
@@ -32,7 +33,8 @@ export const errors = defineMessages({
     payload_too_large: 'That’s too much to send at once. Remove something and try again.',
     file_too_large: 'That file is too large. Photos can be 15 MB, videos 200 MB and PDFs 25 MB.',
     quota_exceeded: 'Your storage is full. Delete an item to make room.',
-    unsupported_media_type: 'Use a JPEG, PNG, WebP, GIF, AVIF or HEIC photo, an MP4, MOV or WebM video, or a PDF.',
+    unsupported_media_type:
+      'Use a JPEG, PNG, WebP, GIF, AVIF or HEIC photo, an MP4, MOV or WebM video, or a PDF.',
     corrupt_file: 'That file is damaged and can’t be read.',
     image_too_large: 'That photo has too many pixels. Use a smaller version.',
     video_too_long: 'Videos can be up to 5 minutes long.',
@@ -47,7 +49,8 @@ export const errors = defineMessages({
   zh: {
     network_error: '无法连接 Sayso，请检查网络后重试。',
     invalid_request: '有内容无法保存，请检查后重试。',
-    invalid_phrase: '请使用 {{limits.phraseMinWords}} 到 {{limits.phraseMaxWords}} 个词（两个汉字算一个词），或 {{limits.phraseMinLength}} 到 {{limits.phraseMaxLength}} 个字符。',
+    invalid_phrase:
+      '请使用 {{limits.phraseMinWords}} 到 {{limits.phraseMaxWords}} 个词（两个汉字算一个词），或 {{limits.phraseMinLength}} 到 {{limits.phraseMaxLength}} 个字符。',
     invalid_expiry: '请选择 1 小时后到 7 天内的时间。',
     invalid_code: '验证码不正确，请核对邮件后重试。',
     code_expired: '验证码已失效，请重新获取。',
@@ -74,7 +77,8 @@ export const errors = defineMessages({
     payload_too_large: '内容太多，请删减后重试。',
     file_too_large: '文件太大。照片上限 15 MB，视频 200 MB，PDF 25 MB。',
     quota_exceeded: '你的存储空间已满，请删除一些内容。',
-    unsupported_media_type: '请使用 JPEG、PNG、WebP、GIF、AVIF 或 HEIC 照片，MP4、MOV 或 WebM 视频，或 PDF。',
+    unsupported_media_type:
+      '请使用 JPEG、PNG、WebP、GIF、AVIF 或 HEIC 照片，MP4、MOV 或 WebM 视频，或 PDF。',
     corrupt_file: '文件已损坏，无法读取。',
     image_too_large: '照片像素过高，请使用较小的版本。',
     video_too_long: '视频最长 5 分钟。',

@@ -2,9 +2,16 @@ import { defineMessages } from '../defineMessages';
 
 export const shell = defineMessages({
   en: {
-    tabs: { open: 'Open', discover: 'Discover', create: 'Create', myItems: 'My items', profile: 'Profile' },
+    tabs: {
+      open: 'Open',
+      discover: 'Discover',
+      create: 'Create',
+      myItems: 'My items',
+      profile: 'Profile',
+    },
     notFoundTitle: 'There’s nothing here',
-    notFoundMessage: 'This link doesn’t lead anywhere in Sayso. If you have a phrase, type it on the Open tab.',
+    notFoundMessage:
+      'This link doesn’t lead anywhere in Sayso. If you have a phrase, type it on the Open tab.',
     crashTitle: 'Something went wrong',
     crashMessage: 'Sayso couldn’t show this screen. Your drafts are safe on this phone.',
     goHome: 'Go to Open',

@@ -17,10 +17,24 @@ export function CategoryChips({ value, onChange }: CategoryChipsProps): ReactEle
 
   return (
     <View role="radiogroup" aria-label={t('listing.categoryLabel')} className="pb-2.5">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-2 px-5">
-        <Chip label={t('discover.allCategories')} isSelected={value === undefined} onPress={() => onChange(undefined)} />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="gap-2 px-5"
+      >
+        <Chip
+          label={t('discover.allCategories')}
+          isSelected={value === undefined}
+          onPress={() => onChange(undefined)}
+        />
         {CATEGORIES.map((category) => (
-          <Chip key={category} icon={CATEGORY_ICONS[category]} label={t(`listing.category.${category}`)} isSelected={category === value} onPress={() => onChange(category)} />
+          <Chip
+            key={category}
+            icon={CATEGORY_ICONS[category]}
+            label={t(`listing.category.${category}`)}
+            isSelected={category === value}
+            onPress={() => onChange(category)}
+          />
         ))}
       </ScrollView>
     </View>

@@ -17,7 +17,11 @@ export function ListedPostCard({ post }: { post: ListedPost }): ReactElement {
   const voteColor = post.hasVoted ? 'accent' : 'muted';
 
   return (
-    <Pressable role="button" onPress={() => router.push(`/items/${post.id}`)} className="active:opacity-80">
+    <Pressable
+      role="button"
+      onPress={() => router.push(`/items/${post.id}`)}
+      className="active:opacity-80"
+    >
       <Card>
         {post.cover && (
           <View className="aspect-[2/1] w-full bg-control">
@@ -46,7 +50,11 @@ export function ListedPostCard({ post }: { post: ListedPost }): ReactElement {
             <View className="flex-1">
               <AuthorLine author={post.author} detail={<TimeAgo timestamp={post.listedAt} />} />
             </View>
-            <View role="img" aria-label={t('discover.voteCount', { count: post.voteCount })} className="flex-row items-center gap-1">
+            <View
+              role="img"
+              aria-label={t('discover.voteCount', { count: post.voteCount })}
+              className="flex-row items-center gap-1"
+            >
               <Icon name="arrow-upward" color={voteColor} size={16} />
               <Text variant="detailStrong" color={voteColor}>
                 {post.voteCount}

@@ -28,12 +28,17 @@ export function ListedPostList({ filter, onClearCategory }: ListedPostListProps)
   const blockedAuthors = useAppSelector(selectBlockedAuthors);
   useRefetchOnFocus(query.refetch);
 
-  const isVisible = (post: ListedPost): boolean => !blockedAuthors[post.author.id] && getRemainingMs(post.expiresAt) > 0;
+  const isVisible = (post: ListedPost): boolean =>
+    !blockedAuthors[post.author.id] && getRemainingMs(post.expiresAt) > 0;
   // Re-renders the list at the moment a Post expires.
   useClockValue(() => query.data?.filter(isVisible).length ?? 0);
 
   const emptyState = (
-    <EmptyState icon="explore" title={t('discover.emptyTitle')} message={t('discover.emptyMessage')}>
+    <EmptyState
+      icon="explore"
+      title={t('discover.emptyTitle')}
+      message={t('discover.emptyMessage')}
+    >
       {filter.category ? (
         <Button variant="secondary" label={t('discover.showAll')} onPress={onClearCategory} />
       ) : (

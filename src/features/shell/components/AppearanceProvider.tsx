@@ -14,7 +14,10 @@ interface AppearanceProviderProps {
 }
 
 /** Applies the theme and the language, each following the device unless the user chose one. */
-export function AppearanceProvider({ preferences, children }: AppearanceProviderProps): ReactElement {
+export function AppearanceProvider({
+  preferences,
+  children,
+}: AppearanceProviderProps): ReactElement {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [systemLocale] = useLocales();
   const systemLanguage = systemLocale.languageCode === 'zh' ? 'zh' : 'en';

@@ -20,7 +20,12 @@ function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
   return (
     <Screen>
       <ScreenScrollView>
-        <EmptyState icon="error-outline" color="danger" title={t('shell.crashTitle')} message={t('shell.crashMessage')}>
+        <EmptyState
+          icon="error-outline"
+          color="danger"
+          title={t('shell.crashTitle')}
+          message={t('shell.crashMessage')}
+        >
           <Button label={t('common.retry')} onPress={resetErrorBoundary} />
           <Button variant="secondary" label={t('shell.goHome')} onPress={navigateHome} />
         </EmptyState>

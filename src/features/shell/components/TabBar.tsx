@@ -43,9 +43,19 @@ export function TabBar({ state, navigation, bottomOffset }: TabBarProps): ReactE
         const color = isActive ? 'accent' : 'muted';
 
         return (
-          <Pressable key={routeName} role="tab" aria-label={label} aria-selected={isActive} onPress={() => selectTab(routeName)} className="flex-1 items-center justify-center gap-0.5 active:opacity-60">
+          <Pressable
+            key={routeName}
+            role="tab"
+            aria-label={label}
+            aria-selected={isActive}
+            onPress={() => selectTab(routeName)}
+            className="flex-1 items-center justify-center gap-0.5 active:opacity-60"
+          >
             {routeName === 'create' ? (
-              <View className="h-[50px] w-[50px] items-center justify-center rounded-full bg-accentFill" style={glowStyle}>
+              <View
+                className="h-[50px] w-[50px] items-center justify-center rounded-full bg-accentFill"
+                style={glowStyle}
+              >
                 <Icon name={icon} color="onFill" size={28} />
               </View>
             ) : (
