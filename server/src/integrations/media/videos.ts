@@ -1,7 +1,7 @@
-import { open, type FileHandle } from 'node:fs/promises';
+import { closeSync, fstatSync, openSync, readSync, writeSync } from 'node:fs';
 import {
   Conversion,
-  FilePathSource,
+  CustomSource,
   Input,
   Logging,
   LogLevel,
@@ -24,23 +24,34 @@ export interface RemuxRequest {
   isWebm: boolean;
 }
 
-const BUFFER_BYTES = 1024 * 1024;
+const CACHE_BYTES = 256 * 1024;
 const PLAYABLE_VIDEO_CODECS = ['avc', 'hevc', 'vp8', 'vp9', 'av1'];
 
 // Warnings about a user's file would interleave with the JSON log.
 Logging.level = LogLevel.Silent;
 
+// This module runs in a worker thread, where synchronous reads and writes are the fastest kind.
+function createFileSource(descriptor: number): CustomSource {
+  return new CustomSource({
+    getSize: () => fstatSync(descriptor).size,
+    read(start, end) {
+      const buffer = Buffer.allocUnsafeSlow(end - start);
+      return buffer.subarray(0, readSync(descriptor, buffer, 0, buffer.length, start));
+    },
+    maxCacheSize: CACHE_BYTES,
+  });
+}
+
 // mediabunny's FilePathTarget ignores a short write, which is how a disk reports that it is full.
-function createFileTarget(file: FileHandle): StreamTarget {
+function createFileTarget(descriptor: number): StreamTarget {
   const writable = new WritableStream<StreamTargetChunk>({
-    async write({ data, position }) {
+    write({ data, position }) {
       for (let offset = 0; offset < data.length;) {
-        const { bytesWritten } = await file.write(data, offset, undefined, position + offset);
-        offset += bytesWritten;
+        offset += writeSync(descriptor, data, offset, data.length - offset, position + offset);
       }
     },
   });
-  return new StreamTarget(writable, { chunked: true, chunkSize: BUFFER_BYTES });
+  return new StreamTarget(writable);
 }
 
 async function selectAudioTracks(input: Input): Promise<InputTrack[]> {
@@ -79,46 +90,61 @@ async function copyTracks(input: Input, tracks: InputTrack[], output: Output): P
   await conversion.execute();
 }
 
+async function remuxInput(
+  input: Input,
+  isWebm: boolean,
+  outputDescriptor: number,
+): Promise<ProcessedMedia> {
+  const videoTrack = await input.getPrimaryVideoTrack();
+  if (!videoTrack) throw new AppError('corrupt_file', 'file has no readable video track');
+  if (!PLAYABLE_VIDEO_CODECS.includes((await videoTrack.getCodec()) ?? '')) {
+    throw new AppError(
+      'unsupported_codec',
+      `the video codec must be one of ${PLAYABLE_VIDEO_CODECS.join(', ')}`,
+    );
+  }
+
+  const tracks = [videoTrack, ...(await selectAudioTracks(input))];
+  const startSec = Math.max(0, await input.getFirstTimestamp(tracks));
+  const durationSec = (await input.computeDuration(tracks)) - startSec;
+  // A camera that stops at the limit overshoots it by a few frames.
+  if (Math.round(durationSec) > LIMITS.videoMaxDurationSec) {
+    throw new AppError(
+      'video_too_long',
+      `video lasts ${Math.round(durationSec)} seconds; the limit is ${LIMITS.videoMaxDurationSec}`,
+    );
+  }
+
+  const format = isWebm ? new WebMOutputFormat() : new Mp4OutputFormat({ fastStart: 'reserve' });
+  await copyTracks(
+    input,
+    tracks,
+    new Output({ format, target: createFileTarget(outputDescriptor) }),
+  );
+  return {
+    kind: 'video',
+    mime: format.mimeType,
+    bytes: fstatSync(outputDescriptor).size,
+    width: Math.round(await videoTrack.getDisplayWidth()),
+    height: Math.round(await videoTrack.getDisplayHeight()),
+    durationSec: Math.round(durationSec * 1000) / 1000,
+  };
+}
+
 /** Copies the picture and sound, without tags or metadata tracks, into a file with its index first. */
 export async function processVideo({ paths, isWebm }: RemuxRequest): Promise<ProcessedMedia> {
-  const file = await open(paths.full, 'w');
+  const inputDescriptor = openSync(paths.upload, 'r');
   const input = new Input({
-    source: new FilePathSource(paths.upload, { maxCacheSize: 2 * BUFFER_BYTES }),
+    source: createFileSource(inputDescriptor),
     formats: isWebm ? [WEBM] : [MP4, QTFF],
   });
   try {
-    const videoTrack = await input.getPrimaryVideoTrack();
-    if (!videoTrack) throw new AppError('corrupt_file', 'file has no readable video track');
-    if (!PLAYABLE_VIDEO_CODECS.includes((await videoTrack.getCodec()) ?? '')) {
-      throw new AppError(
-        'unsupported_codec',
-        `the video codec must be one of ${PLAYABLE_VIDEO_CODECS.join(', ')}`,
-      );
-    }
-
-    const tracks = [videoTrack, ...(await selectAudioTracks(input))];
-    const endSec = await input.computeDuration(tracks);
-    const durationSec = endSec - Math.max(0, await input.getFirstTimestamp(tracks));
-    // A camera that stops at the limit overshoots it by a few frames.
-    if (Math.round(durationSec) > LIMITS.videoMaxDurationSec) {
-      throw new AppError(
-        'video_too_long',
-        `video lasts ${Math.round(durationSec)} seconds; the limit is ${LIMITS.videoMaxDurationSec}`,
-      );
-    }
-
-    const format = isWebm ? new WebMOutputFormat() : new Mp4OutputFormat({ fastStart: 'reserve' });
-    await copyTracks(input, tracks, new Output({ format, target: createFileTarget(file) }));
-    return {
-      kind: 'video',
-      mime: format.mimeType,
-      bytes: (await file.stat()).size,
-      width: await videoTrack.getDisplayWidth(),
-      height: await videoTrack.getDisplayHeight(),
-      durationSec: Math.round(durationSec * 1000) / 1000,
-    };
+    const outputDescriptor = openSync(paths.full, 'w');
+    return await remuxInput(input, isWebm, outputDescriptor).finally(() =>
+      closeSync(outputDescriptor),
+    );
   } finally {
     input.dispose();
-    await file.close();
+    closeSync(inputDescriptor);
   }
 }
