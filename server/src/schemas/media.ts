@@ -27,7 +27,7 @@ const UPLOAD_ERRORS = [
   'unsupported_media_type',
   'corrupt_file',
   'image_too_large',
-  'rate_limited',
+  'not_found',
   'storage_full',
 ] as const;
 
@@ -45,9 +45,12 @@ export const mediaContracts = {
   downloadMedia: defineContract({
     summary: 'Download a file; supports HEAD and Range',
     method: 'get',
-    path: '/media/:publicId/:fileName',
+    path: '/media/:publicId/:variant',
     auth: 'optional',
-    params: z.object({ publicId: z.string().regex(/^[0-9a-f]{32}$/), fileName: z.string() }),
+    params: z.object({
+      publicId: z.string().regex(/^[0-9a-f]{32}$/),
+      variant: z.enum(['full', 'preview']),
+    }),
     isDownload: true,
   }),
   uploadAvatar: defineContract({
@@ -57,7 +60,7 @@ export const mediaContracts = {
     auth: 'user',
     isUpload: true,
     response: userSchema,
-    errors: UPLOAD_ERRORS,
+    errors: [...UPLOAD_ERRORS, 'rate_limited'],
   }),
   deleteAvatar: defineContract({
     summary: 'Delete the avatar',
