@@ -1,8 +1,8 @@
+import { App } from '@/App';
+import type { Dependencies } from '@/platform/dependencies';
 import { use, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import { App } from '@/App';
-import type { Dependencies } from '@/platform/dependencies';
 
 import { isDesktopWindow, PhoneFrame } from './browser/PhoneFrame';
 

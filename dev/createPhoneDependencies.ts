@@ -1,7 +1,7 @@
-import Constants from 'expo-constants';
 
 import { createDeviceDependencies } from '@/platform/createDeviceDependencies';
 import type { Dependencies } from '@/platform/dependencies';
+import Constants from 'expo-constants';
 
 import { createDevelopmentConfig } from './developmentConfig';
 

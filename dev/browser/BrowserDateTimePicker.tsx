@@ -1,8 +1,8 @@
+import type { DateTimePickerProps } from '@/platform/dependencies';
 import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import type { ReactElement } from 'react';
 
-import type { DateTimePickerProps } from '@/platform/dependencies';
 
 function toInputValue(date: Date): string {
   return format(date, "yyyy-MM-dd'T'HH:mm");

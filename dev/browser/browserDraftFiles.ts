@@ -1,6 +1,6 @@
+import type { DraftFiles } from '@/platform/dependencies';
 import { createStore, del, entries, set } from 'idb-keyval';
 
-import type { DraftFiles } from '@/platform/dependencies';
 
 import { readBlob } from './readBlob';
 

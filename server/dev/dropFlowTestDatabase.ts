@@ -1,13 +1,9 @@
-import pg from 'pg';
+import { dropDatabase, getDatabaseName } from './databaseAdmin.js';
 
-const databaseUrl = new URL(process.env.DATABASE_URL ?? '');
-const databaseName = databaseUrl.pathname.slice(1);
+const databaseUrl = process.env.DATABASE_URL ?? '';
+const databaseName = getDatabaseName(databaseUrl);
 if (!/^sayso_flows_\d+$/.test(databaseName)) {
   throw new Error(`DATABASE_URL must name a sayso_flows_<port> database, not ${databaseName}`);
 }
 
-databaseUrl.pathname = '/postgres';
-const client = new pg.Client({ connectionString: databaseUrl.href });
-await client.connect();
-await client.query(`DROP DATABASE IF EXISTS ${databaseName} WITH (FORCE)`);
-await client.end();
+await dropDatabase(databaseUrl);

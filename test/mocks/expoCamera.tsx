@@ -6,10 +6,10 @@ const PERMISSIONS = {
   denied: { status: 'denied', granted: false, canAskAgain: false },
 };
 
-type PermissionStatus = keyof typeof PERMISSIONS;
+type Status = keyof typeof PERMISSIONS;
 
 /** Assign to it before rendering. Every test starts with both granted. */
-export const permissionStatuses: Record<'camera' | 'microphone', PermissionStatus> = {
+export const permissionStatuses: Record<'camera' | 'microphone', Status> = {
   camera: 'granted',
   microphone: 'granted',
 };
