@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import {
   access,
   constants,
@@ -34,7 +35,7 @@ async function createStorageIdIfAbsent(idPath: string): Promise<void> {
     await flushToDisk(path.dirname(idPath));
   } catch (error) {
     // An existing id must let the server start on a full disk too, since cleanup frees space.
-    await access(idPath).catch(() => Promise.reject(error));
+    if (!existsSync(idPath)) throw error;
   } finally {
     await rm(temporaryPath, { force: true });
   }

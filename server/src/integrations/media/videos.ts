@@ -25,6 +25,9 @@ export interface RemuxRequest {
 }
 
 const CACHE_BYTES = 256 * 1024;
+const MAX_EDGE = 16_384;
+// A forged index can point at the same bytes many times, and so fill the disk.
+const MAX_GROWTH_BYTES = 16 * 1024 * 1024;
 const PLAYABLE_VIDEO_CODECS = ['avc', 'hevc', 'vp8', 'vp9', 'av1'];
 
 // Warnings about a user's file would interleave with the JSON log.
@@ -43,9 +46,12 @@ function createFileSource(descriptor: number): CustomSource {
 }
 
 // mediabunny's FilePathTarget ignores a short write, which is how a disk reports that it is full.
-function createFileTarget(descriptor: number): StreamTarget {
+function createFileTarget(descriptor: number, maxBytes: number): StreamTarget {
   const writable = new WritableStream<StreamTargetChunk>({
     write({ data, position }) {
+      if (position + data.length > maxBytes) {
+        throw new AppError('corrupt_file', 'the index declares more data than the file holds');
+      }
       for (let offset = 0; offset < data.length;) {
         offset += writeSync(descriptor, data, offset, data.length - offset, position + offset);
       }
@@ -93,8 +99,8 @@ async function copyTracks(input: Input, tracks: InputTrack[], output: Output): P
 async function remuxInput(
   input: Input,
   isWebm: boolean,
-  outputDescriptor: number,
-): Promise<ProcessedMedia> {
+  target: StreamTarget,
+): Promise<Omit<ProcessedMedia, 'bytes'>> {
   const videoTrack = await input.getPrimaryVideoTrack();
   if (!videoTrack) throw new AppError('corrupt_file', 'file has no readable video track');
   if (!PLAYABLE_VIDEO_CODECS.includes((await videoTrack.getCodec()) ?? '')) {
@@ -102,6 +108,12 @@ async function remuxInput(
       'unsupported_codec',
       `the video codec must be one of ${PLAYABLE_VIDEO_CODECS.join(', ')}`,
     );
+  }
+
+  const width = Math.round(await videoTrack.getDisplayWidth());
+  const height = Math.round(await videoTrack.getDisplayHeight());
+  if (![width, height].every((edge) => edge >= 1 && edge <= MAX_EDGE)) {
+    throw new AppError('corrupt_file', `video width and height must be from 1 to ${MAX_EDGE}`);
   }
 
   const tracks = [videoTrack, ...(await selectAudioTracks(input))];
@@ -116,17 +128,12 @@ async function remuxInput(
   }
 
   const format = isWebm ? new WebMOutputFormat() : new Mp4OutputFormat({ fastStart: 'reserve' });
-  await copyTracks(
-    input,
-    tracks,
-    new Output({ format, target: createFileTarget(outputDescriptor) }),
-  );
+  await copyTracks(input, tracks, new Output({ format, target }));
   return {
     kind: 'video',
     mime: format.mimeType,
-    bytes: fstatSync(outputDescriptor).size,
-    width: Math.round(await videoTrack.getDisplayWidth()),
-    height: Math.round(await videoTrack.getDisplayHeight()),
+    width,
+    height,
     durationSec: Math.round(durationSec * 1000) / 1000,
   };
 }
@@ -140,9 +147,13 @@ export async function processVideo({ paths, isWebm }: RemuxRequest): Promise<Pro
   });
   try {
     const outputDescriptor = openSync(paths.full, 'w');
-    return await remuxInput(input, isWebm, outputDescriptor).finally(() =>
-      closeSync(outputDescriptor),
-    );
+    try {
+      const maxBytes = fstatSync(inputDescriptor).size + MAX_GROWTH_BYTES;
+      const video = await remuxInput(input, isWebm, createFileTarget(outputDescriptor, maxBytes));
+      return { ...video, bytes: fstatSync(outputDescriptor).size };
+    } finally {
+      closeSync(outputDescriptor);
+    }
   } finally {
     input.dispose();
     closeSync(inputDescriptor);
