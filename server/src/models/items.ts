@@ -1,15 +1,5 @@
 import { sql } from 'drizzle-orm';
-import {
-  boolean,
-  index,
-  integer,
-  json,
-  pgEnum,
-  pgTable,
-  text,
-  uniqueIndex,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import { boolean, index, integer, json, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { ITEM_KINDS, ITEM_STATUSES } from '../core/enums.js';
 import type { Segment } from '../schemas/segments.js';
@@ -37,6 +27,7 @@ export const items = pgTable(
     phraseHash: bytea().unique('items_phrase_hash_unique'),
     phraseHint: text().notNull(),
     itemToken: text().notNull(),
+    /** Tells a retry of the publish request from a clash on `phraseHash`. */
     idempotencyKey: uuid(),
     /** Stored as served, with the immutable facts of each file, so that a read is one row. */
     segments: json().$type<Segment[]>().notNull(),
@@ -52,9 +43,6 @@ export const items = pgTable(
   (table) => [
     index('items_owner_index').on(table.ownerId, table.createdAt, table.id),
     index('items_expiry_index').on(table.expiresAt),
-    uniqueIndex('items_idempotency_index')
-      .on(table.ownerId, table.idempotencyKey)
-      .where(sql`idempotency_key is not null`),
     index('items_removed_content_index')
       .on(table.id)
       .where(sql`status = 'removed' and json_array_length(segments) > 0`),

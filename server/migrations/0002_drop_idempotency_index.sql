@@ -1,0 +1,1 @@
+DROP INDEX "items_idempotency_index";
