@@ -14,14 +14,14 @@ const apiServer = {
   gracefulShutdown: { signal: 'SIGTERM', timeout: 5000 },
 } as const;
 
-const exportCommand = 'npx expo export dev --platform web --output-dir dist --no-minify';
-const serveCommand = 'npx tsx e2e/servePreview.ts';
+const exportCommand = 'npx expo export --platform web --no-minify';
+const serveCommand = 'npx tsx ../e2e/servePreview.ts';
 
 const previewServer = {
   name: 'preview',
   // E2E_SKIP_EXPORT reuses the last export, for runs in which only tests have changed.
   command: process.env.E2E_SKIP_EXPORT ? serveCommand : `${exportCommand} && ${serveCommand}`,
-  cwd: __dirname,
+  cwd: `${__dirname}/dev`,
   env: OFFLINE_EXPO_ENVIRONMENT,
   url: PREVIEW_URL,
   timeout: 900_000,
