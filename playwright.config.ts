@@ -10,7 +10,6 @@ const apiServer = {
   env: { HOST: '127.0.0.1', PORT: String(API_PORT), DATABASE_URL: FLOW_DATABASE_URL },
   url: `${API_URL}/health`,
   timeout: 240_000,
-  // The server deletes its temporary media directory when it is asked to stop.
   gracefulShutdown: { signal: 'SIGTERM', timeout: 5000 },
 } as const;
 
