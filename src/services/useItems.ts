@@ -9,10 +9,11 @@ import { useCallback } from 'react';
 
 import { useAppDispatch } from '@/store/hooks';
 import { itemDeleted, itemReceived } from '@/store/itemActions';
+import { phraseOpened } from '@/store/recentPhrasesSlice';
 
 import { useApiClient } from './ApiClientContext';
 import type { Item } from './generated/schema';
-import { deleteItem, getItem } from './items';
+import { deleteItem, getItem, lookUpItem } from './items';
 import { queryKeys } from './queryKeys';
 
 // Long enough that a Viewer opened by a lookup does not request the same item again.
@@ -45,6 +46,27 @@ export function useCacheItem(): (item: Item) => void {
     },
     [queryClient, dispatch],
   );
+}
+
+/** Opens a normalized phrase: caches its item and adds it to the recent phrases. */
+export function useLookupMutation(): UseMutationResult<Item, Error, string> {
+  const api = useApiClient();
+  const dispatch = useAppDispatch();
+  const cacheItem = useCacheItem();
+
+  return useMutation({
+    mutationFn: (phrase) => lookUpItem(api, phrase),
+    onSuccess: (item, phrase) => {
+      const { id: itemId, itemToken, title, kind, expiresAt } = item;
+      const openedAt = new Date().toISOString();
+      if (itemToken) {
+        dispatch(phraseOpened({ itemId, itemToken, phrase, title, kind, expiresAt, openedAt }));
+      }
+      cacheItem(item);
+    },
+    // The mutation cache would otherwise hold the phrase and a copy of the item.
+    gcTime: 0,
+  });
 }
 
 export function useDeleteItemMutation(): UseMutationResult<void, Error, string> {

@@ -1,3 +1,38 @@
 import { defineMessages } from '../defineMessages';
 
-export const segmentView = defineMessages({ en: {}, zh: {} });
+export const segmentView = defineMessages({
+  en: {
+    copyHint: 'Copies the value',
+    linkFailed: 'This phone has no app that opens that link.',
+    photoLabel: 'Photo {{number}} of {{total}}',
+    photoHint: 'Opens full screen',
+    photoPosition: '{{number}} of {{total}}',
+    photoFailed: 'This photo didn’t load',
+    previousPhoto: 'Previous photo',
+    nextPhoto: 'Next photo',
+    playVideo: 'Play video',
+    videoFailed: 'This video didn’t play',
+    youtubeUntitled: 'YouTube video',
+    youtubeAction: 'Watch on YouTube',
+    pdfUntitled: 'Document',
+    pdfDetail: 'PDF · {{size}}',
+    pdfFailed: 'Couldn’t open it. Tap to try again.',
+  },
+  zh: {
+    copyHint: '复制这一项',
+    linkFailed: '这部手机上没有能打开这个链接的应用。',
+    photoLabel: '第 {{number}} 张照片，共 {{total}} 张',
+    photoHint: '全屏查看',
+    photoPosition: '{{number}} / {{total}}',
+    photoFailed: '照片加载失败',
+    previousPhoto: '上一张',
+    nextPhoto: '下一张',
+    playVideo: '播放视频',
+    videoFailed: '视频无法播放',
+    youtubeUntitled: 'YouTube 视频',
+    youtubeAction: '在 YouTube 上观看',
+    pdfUntitled: '文档',
+    pdfDetail: 'PDF · {{size}}',
+    pdfFailed: '无法打开，点按重试。',
+  },
+});
