@@ -15,6 +15,7 @@ import { timestamptz } from './columns.js';
 export const roleEnum = pgEnum('user_role', ROLES);
 export const languageEnum = pgEnum('language', LANGUAGES);
 export const codePurposeEnum = pgEnum('code_purpose', ['verify', 'reset']);
+export type CodePurpose = (typeof codePurposeEnum.enumValues)[number];
 
 export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),

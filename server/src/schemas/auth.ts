@@ -42,6 +42,26 @@ const signUpResponseSchema = z
   .meta({ id: 'SignUpResponse' });
 export type SignUpResponse = z.infer<typeof signUpResponseSchema>;
 
+const logInRequestSchema = z
+  .object({ email: emailSchema, password: passwordSchema })
+  .meta({ id: 'LogInRequest' });
+export type LogInRequest = z.infer<typeof logInRequestSchema>;
+
+const googleLogInRequestSchema = z
+  .object({ idToken: z.string().min(1), language: languageSchema.optional() })
+  .meta({ id: 'GoogleLogInRequest' });
+export type GoogleLogInRequest = z.infer<typeof googleLogInRequestSchema>;
+
+const resetPasswordRequestSchema = z
+  .object({ email: emailSchema, code: codeSchema, password: newPasswordSchema })
+  .meta({ id: 'ResetPasswordRequest' });
+export type ResetPasswordRequest = z.infer<typeof resetPasswordRequestSchema>;
+
+const changePasswordRequestSchema = z
+  .object({ currentPassword: passwordSchema, password: newPasswordSchema })
+  .meta({ id: 'ChangePasswordRequest' });
+export type ChangePasswordRequest = z.infer<typeof changePasswordRequestSchema>;
+
 export const authContracts = {
   signUp: defineContract({
     summary: 'Create an account and mail a verification code',
@@ -58,7 +78,7 @@ export const authContracts = {
     method: 'post',
     path: '/auth/login',
     auth: 'none',
-    body: z.object({ email: emailSchema, password: passwordSchema }).meta({ id: 'LogInRequest' }),
+    body: logInRequestSchema,
     response: sessionSchema,
     errors: ['invalid_credentials', 'account_suspended', 'rate_limited'],
   }),
@@ -67,9 +87,7 @@ export const authContracts = {
     method: 'post',
     path: '/auth/google',
     auth: 'none',
-    body: z
-      .object({ idToken: z.string().min(1), language: languageSchema.optional() })
-      .meta({ id: 'GoogleLogInRequest' }),
+    body: googleLogInRequestSchema,
     response: sessionSchema,
     errors: ['invalid_google_token', 'account_suspended', 'email_taken', 'rate_limited'],
   }),
@@ -108,9 +126,7 @@ export const authContracts = {
     method: 'post',
     path: '/auth/password/reset',
     auth: 'none',
-    body: z
-      .object({ email: emailSchema, code: codeSchema, password: newPasswordSchema })
-      .meta({ id: 'ResetPasswordRequest' }),
+    body: resetPasswordRequestSchema,
     response: sessionSchema,
     errors: ['invalid_code', 'code_expired', 'account_suspended', 'rate_limited'],
   }),
@@ -119,9 +135,7 @@ export const authContracts = {
     method: 'post',
     path: '/auth/password/change',
     auth: 'user',
-    body: z
-      .object({ currentPassword: passwordSchema, password: newPasswordSchema })
-      .meta({ id: 'ChangePasswordRequest' }),
+    body: changePasswordRequestSchema,
     errors: ['incorrect_password', 'rate_limited'],
   }),
 };

@@ -1,4 +1,7 @@
+import type { Language } from '../core/enums.js';
+import { LIMITS } from '../core/limits.js';
 import type { MailMessage } from '../core/mailer.js';
+import type { CodePurpose } from '../models/users.js';
 
 const TRANSLATIONS = {
   en: {
@@ -33,17 +36,15 @@ const TRANSLATIONS = {
 
 interface CodeMailOptions {
   to: string;
-  language: keyof typeof TRANSLATIONS;
-  purpose: 'verify' | 'reset';
+  language: Language;
+  purpose: CodePurpose;
   code: string;
-  lifetimeMinutes: number;
 }
 
 /** The body holds no user-supplied text: anyone can sign up with another person's address. */
-export function renderCodeMail(options: CodeMailOptions): MailMessage {
-  const { to, language, purpose, code, lifetimeMinutes } = options;
+export function renderCodeMail({ to, language, purpose, code }: CodeMailOptions): MailMessage {
   const { subject, instruction, footer } = TRANSLATIONS[language][purpose];
-  const validity = TRANSLATIONS[language].formatValidity(lifetimeMinutes);
+  const validity = TRANSLATIONS[language].formatValidity(LIMITS.codeLifetimeMinutes);
 
   const text = [instruction, code, validity, footer].join('\n\n');
   const html = `<!doctype html>

@@ -1,16 +1,19 @@
 import { randomUUID, webcrypto } from 'node:crypto';
 
 import { addHours } from 'date-fns/addHours';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
 
 import type { AuthenticatedUser } from '../core/authenticatedUser.js';
 import type { AppConfig, AppContext } from '../core/context.js';
+import { AppError } from '../core/errors.js';
 import { LIMITS } from '../core/limits.js';
 import { memoizeByObject } from '../core/memoize.js';
 import type { Executor } from '../db/database.js';
 import { definePreparedQuery } from '../db/preparedQuery.js';
 import { authorColumns, sessions, users, type UserRow } from '../models/users.js';
+import type { Session } from '../schemas/auth.js';
+import { toUser } from './users.js';
 
 const ALGORITHM = 'HS256';
 
@@ -50,6 +53,29 @@ export async function createSession(
     .setSubject(user.id)
     .setExpirationTime(expiresAt)
     .sign(await getSigningKey(context.config));
+}
+
+/** The caller must hold the row lock of `user`, so that a reset or a suspension cannot interleave. */
+export async function signInUser(
+  context: AppContext,
+  user: UserRow,
+  transaction: Executor,
+): Promise<Session> {
+  if (user.suspendedAt) throw new AppError('account_suspended', 'an admin suspended this account');
+  return { token: await createSession(context, user, transaction), user: toUser(user) };
+}
+
+export async function endSession(context: AppContext, sessionId: string): Promise<void> {
+  await context.db.delete(sessions).where(eq(sessions.id, sessionId));
+}
+
+export async function endUserSessions(
+  executor: Executor,
+  userId: string,
+  keptSessionId?: string,
+): Promise<void> {
+  const isOtherSession = keptSessionId ? ne(sessions.id, keptSessionId) : undefined;
+  await executor.delete(sessions).where(and(eq(sessions.userId, userId), isOtherSession));
 }
 
 /** Returns null for an invalid, expired or revoked token. The token's `role` claim is ignored. */
