@@ -1,7 +1,6 @@
 import type { Item, User } from '@/services/generated/schema';
 
 import { buildItem, buildUser } from '../factories';
-
 import { findOperation } from './findOperation';
 import { FakeApiError, type Handlers, type OperationId } from './handlers';
 import { accountHandlers } from './routes/accounts';

@@ -1,6 +1,6 @@
+import type { OperationId } from './handlers';
 import specification from '../../server/openapi.json';
 
-import type { OperationId } from './handlers';
 
 interface OperationMatch {
   operationId: OperationId;
