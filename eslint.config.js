@@ -27,7 +27,7 @@ const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowedLayers]) 
 const featureZones = readdirSync(path.join(__dirname, 'src/features')).map((feature) => ({
   target: `./src/features/${feature}`,
   from: './src/features',
-  except: [`./${feature}`, './segments'],
+  except: [...new Set([`./${feature}`, './segments'])],
 }));
 
 const releaseZone = {

@@ -1,4 +1,7 @@
+import timers from 'node:timers';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
@@ -21,7 +24,13 @@ interface RenderAppOptions {
   dependencies?: Partial<Dependencies>;
 }
 
-beforeEach(() => AsyncStorage.clear());
+// Cached queries keep five-minute timers, which would stop Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => timers.setTimeout(callback, delayMs).unref(),
+  clearTimeout: timers.clearTimeout,
+  setInterval: (callback, delayMs) => timers.setInterval(callback, delayMs).unref(),
+  clearInterval: timers.clearInterval,
+});
 
 /**
  * Renders the whole app against the fake server. To restart the app, call `unmount` and render

@@ -17,7 +17,9 @@ import { draftsSlice } from './draftsSlice';
 import { ownedItemsSlice } from './ownedItemsSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { recentPhrasesSlice } from './recentPhrasesSlice';
+import { segmentFormsSlice } from './segmentFormsSlice';
 import { sessionSlice } from './sessionSlice';
+import { uploadedMediaSlice } from './uploadedMediaSlice';
 import { uploadsSlice } from './uploadsSlice';
 
 /** Each is stored as JSON under `sayso:<name>`. Changing a shape needs a migration. */
@@ -30,6 +32,8 @@ const PERSISTED_SLICES = [
   ownedItemsSlice,
   preferencesSlice,
   recentPhrasesSlice,
+  segmentFormsSlice,
+  uploadedMediaSlice,
 ] as const;
 
 const rootReducer = combineSlices(...PERSISTED_SLICES, sessionSlice, uploadsSlice);
