@@ -1,33 +1,64 @@
 import { addListener } from '@reduxjs/toolkit';
 import type { QueryClient } from '@tanstack/react-query';
-import { jwtDecode } from 'jwt-decode';
+import { jwtDecode, type JwtPayload } from 'jwt-decode';
 
 import type { Dependencies } from '@/platform/dependencies';
 import { selectUser } from '@/store/accountSlice';
 import type { AppStore } from '@/store/createStore';
-import { sessionEnded, sessionStarted } from '@/store/sessionSlice';
+import { sessionEnded, sessionStarted, type SessionEnd } from '@/store/sessionSlice';
 import { getServerTime } from '@/utils/serverClock';
 
-/** Signs in from the stored token and profile, without a request, so that it works offline. */
+import { queryKeys } from './queryKeys';
+
+const ACCOUNT_QUERY_KEYS = [
+  queryKeys.me,
+  queryKeys.ownedItems,
+  queryKeys.pendingListings,
+  queryKeys.reportGroups,
+];
+
+/** Returns no claims for a malformed token. */
+function decodeClaims(token: string): JwtPayload {
+  try {
+    return jwtDecode(token) ?? {};
+  } catch {
+    return {};
+  }
+}
+
+export function isTokenPastExpiry(token: string): boolean {
+  return (decodeClaims(token).exp ?? 0) * 1000 <= getServerTime();
+}
+
+/**
+ * Signs in from the stored token and profile, without a request, so that it works offline. The
+ * token's expiry is left to the server: before a response, only the phone's clock is known.
+ */
 export async function restoreSession(
   store: AppStore,
-  { tokenStorage }: Dependencies,
+  { tokenStorage, reportError }: Dependencies,
 ): Promise<void> {
   const user = selectUser(store.getState());
   // The iOS keychain outlives an uninstall, so a token without a stored profile is not used.
   if (!user) return;
 
-  const token = await tokenStorage.getToken();
-  if (token && isTokenCurrent(token, user.id)) {
+  const token = await tokenStorage.getToken().catch(reportError);
+  if (token && decodeClaims(token).sub === user.id) {
     store.dispatch(sessionStarted({ token, user }));
   } else {
     store.dispatch(sessionEnded({ userId: user.id, reason: 'expired' }));
   }
 }
 
-function isTokenCurrent(token: string, userId: string): boolean {
-  const { sub, exp = 0 } = jwtDecode(token);
-  return sub === userId && exp * 1000 > getServerTime();
+function clearAccountQueries(queryClient: QueryClient, { reason }: SessionEnd): void {
+  if (reason !== 'expired') {
+    void queryClient.resetQueries();
+    return;
+  }
+  // An expiry can come while the user reads, so public content stays on screen as it refetches.
+  queryClient.removeQueries({ type: 'inactive' });
+  for (const queryKey of ACCOUNT_QUERY_KEYS) void queryClient.resetQueries({ queryKey });
+  void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
 }
 
 /** Keeps the keychain and the query cache in step with the session. */
@@ -49,8 +80,8 @@ export function observeSession(
   store.dispatch(
     addListener({
       actionCreator: sessionEnded,
-      effect: () => {
-        void queryClient.resetQueries();
+      effect: ({ payload }) => {
+        clearAccountQueries(queryClient, payload);
         return tokenStorage.deleteToken().catch(reportError);
       },
     }),
