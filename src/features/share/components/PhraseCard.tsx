@@ -1,0 +1,87 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+
+import { Text } from '@/components/Text';
+import { useGlowStyle } from '@/components/useGlowStyle';
+import { BRAND_GRADIENT, COLORS } from '@/constants/tokens';
+import { createItemLink } from '@/utils/itemLink';
+import { countCharacters } from '@/utils/text';
+
+const LONG_PHRASE_LENGTH = 40;
+/** A longer link needs a larger code to keep its modules wide enough for a camera. */
+const LONG_LINK_LENGTH = 150;
+/** Above this length no camera resolves the code at a size that fits a phone. */
+const MAX_QR_LINK_LENGTH = 900;
+const WORD_STAGGER_MS = 70;
+
+const styles = StyleSheet.create({
+  gradient: { alignItems: 'center', gap: 18, borderRadius: 28, padding: 22 },
+  word: { maxWidth: '100%' },
+});
+
+interface PhraseCardProps {
+  phrase: string;
+  title: string;
+  isAnimated: boolean;
+}
+
+export function PhraseCard({ phrase, title, isAnimated }: PhraseCardProps): ReactElement {
+  const { t } = useTranslation();
+  const glowStyle = useGlowStyle();
+  const link = createItemLink(phrase);
+  const wordVariant = countCharacters(phrase) > LONG_PHRASE_LENGTH ? 'heading' : 'title';
+
+  return (
+    <View className="rounded-[28px]" style={glowStyle}>
+      <LinearGradient
+        colors={BRAND_GRADIENT}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={styles.gradient}
+      >
+        <View
+          accessible
+          role="group"
+          aria-label={t('share.phraseLabel', { phrase })}
+          className="w-full flex-row flex-wrap justify-center gap-2"
+        >
+          {phrase.split(' ').map((word, index) => (
+            <Animated.View
+              key={index}
+              entering={isAnimated ? FadeInDown.delay((index + 3) * WORD_STAGGER_MS) : undefined}
+              style={styles.word}
+            >
+              <View className="rounded-2xl bg-black/20 px-4 py-1.5">
+                <Text variant={wordVariant} color="onFill" className="text-center">
+                  {word}
+                </Text>
+              </View>
+            </Animated.View>
+          ))}
+        </View>
+        {link.length <= MAX_QR_LINK_LENGTH && (
+          <View
+            accessible
+            role="img"
+            aria-label={t('share.qrLabel')}
+            className="rounded-[20px] bg-onFill p-4"
+          >
+            <QRCode
+              value={link}
+              size={link.length > LONG_LINK_LENGTH ? 204 : 140}
+              ecl="L"
+              color={COLORS.light.foreground}
+            />
+          </View>
+        )}
+        <Text variant="rowStrong" color="onFill" className="max-w-full text-center">
+          {title}
+        </Text>
+      </LinearGradient>
+    </View>
+  );
+}
