@@ -1,5 +1,9 @@
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
 import type { AppConfig } from '../src/core/context.js';
 import { LIMITS } from '../src/core/limits.js';
+import { getDatabaseName } from './databaseAdmin.js';
 
 export const DEV_CONFIG: AppConfig = {
   jwtKey: 'development-jwt-key-0123456789abcdef',
@@ -8,3 +12,8 @@ export const DEV_CONFIG: AppConfig = {
   trustProxy: ['loopback'],
   longPollTimeoutMs: LIMITS.longPollTimeoutSec * 1000,
 };
+
+/** One directory per database, so that files survive a restart along with their rows. */
+export function getDevMediaDirectory(databaseUrl: string): string {
+  return path.join(tmpdir(), `sayso-media-${encodeURIComponent(getDatabaseName(databaseUrl))}`);
+}

@@ -9,6 +9,9 @@ import { users } from './users.js';
 export const itemKindEnum = pgEnum('item_kind', ITEM_KINDS);
 export const itemStatusEnum = pgEnum('item_status', ITEM_STATUSES);
 
+/** A removed item whose content cleanup has not erased yet. */
+export const hasRemovedContent = sql`status = 'removed' and json_array_length(segments) > 0`;
+
 /**
  * Triggers keep `voteCount` and `commentCount`, and notify `item_changes` when a row is deleted or
  * its version, expiry or status changes, so cascades are covered too.
@@ -43,9 +46,7 @@ export const items = pgTable(
   (table) => [
     index('items_owner_index').on(table.ownerId, table.createdAt, table.id),
     index('items_expiry_index').on(table.expiresAt),
-    index('items_removed_content_index')
-      .on(table.id)
-      .where(sql`status = 'removed' and json_array_length(segments) > 0`),
+    index('items_removed_content_index').on(table.id).where(hasRemovedContent),
   ],
 );
 export type ItemRow = typeof items.$inferSelect;
