@@ -8,8 +8,8 @@ export type SeedSegment =
   | { type: 'text'; text: string }
   | { type: 'table'; rows: [string, string][] }
   | { type: 'youtube'; youtubeId: string }
-  | { type: 'photo'; illustration: Illustration }
-  | { type: 'pdf'; name: string; lines: string[] };
+  | { type: 'photo' | 'video'; illustration: Illustration }
+  | { type: 'pdf'; name: string; heading: string; lines: string[] };
 
 export interface SeedItem {
   owner: LoginName;

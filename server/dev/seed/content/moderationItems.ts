@@ -26,6 +26,7 @@ export const MODERATION_ITEMS: SeedItem[] = [
       {
         type: 'pdf',
         name: 'Worksheet.pdf',
+        heading: 'Inside a volcano',
         lines: [
           '1. Label the crater, the vent and the magma chamber.',
           '2. What is the difference between magma and lava?',

@@ -6,11 +6,13 @@ import {
 } from '../illustrations/landscapes.js';
 import type { SeedItem } from '../seedItem.js';
 
+export const SEED_PHRASE = 'blue river seven';
+
 export const UNLISTED_ITEMS: SeedItem[] = [
   {
     owner: 'creator',
     title: 'Saturday paddle on the Blue River',
-    phrase: 'blue river seven',
+    phrase: SEED_PHRASE,
     ageHours: 3,
     lifetimeHours: 168,
     segments: [
@@ -31,6 +33,7 @@ export const UNLISTED_ITEMS: SeedItem[] = [
       {
         type: 'pdf',
         name: 'Packing list.pdf',
+        heading: 'Packing list',
         lines: [
           'Buoyancy aid (we have two spares)',
           'Shoes that can get wet',
@@ -39,6 +42,7 @@ export const UNLISTED_ITEMS: SeedItem[] = [
           'Sun cream and a hat',
         ],
       },
+      { type: 'video', illustration: drawLakeCabin },
       { type: 'text', text: 'For the minibus home, as promised to the kids:' },
       { type: 'youtube', youtubeId: 'aqz-KE-bpKQ' },
     ],
@@ -73,6 +77,7 @@ export const UNLISTED_ITEMS: SeedItem[] = [
       {
         type: 'pdf',
         name: 'Trail guide.pdf',
+        heading: 'Trails from the cabin',
         lines: [
           'Shore loop: 3 km, flat, starts at the jetty',
           'Heron marsh: 6 km, boardwalk, best at dawn',
@@ -117,6 +122,7 @@ export const UNLISTED_ITEMS: SeedItem[] = [
       {
         type: 'pdf',
         name: '徒步须知.pdf',
+        heading: 'River trail',
         lines: [
           '07:30  Meet at the east gate',
           '08:15  Start of the river trail',
