@@ -19,6 +19,7 @@ export const RATE_LIMIT_RULES = {
   mailsPerEmail: { maxCount: 10, windowSec: HOUR_SEC },
   mailsPerNetwork: { maxCount: 300, windowSec: 15 * MINUTE_SEC },
   codeFailuresPerEmail: { maxCount: LIMITS.codeMaxDailyFailures, windowSec: 24 * HOUR_SEC },
+  avatarUploadsPerUser: { maxCount: 20, windowSec: HOUR_SEC },
   commentsPerUser: { maxCount: 30, windowSec: 5 * MINUTE_SEC },
   reportsPerReporter: { maxCount: 20, windowSec: HOUR_SEC },
   reportsPerNetwork: { maxCount: 200, windowSec: HOUR_SEC },

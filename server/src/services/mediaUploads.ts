@@ -9,6 +9,7 @@ import { runTransaction } from '../db/transaction.js';
 import { media, type MediaRow } from '../models/media.js';
 import { users } from '../models/users.js';
 import { deleteMedia } from './mediaDeletion.js';
+import { lockUser } from './users.js';
 
 export interface Upload {
   /** An upper bound of the file's size, known before the file arrives. */
@@ -31,22 +32,15 @@ function createDeletedError(): AppError {
   return new AppError('not_found', 'the account or the upload was deleted during the request');
 }
 
-/** Serializes one user's quota checks and avatar changes without blocking foreign key checks. */
-export async function lockMediaOwner(transaction: Executor, ownerId: string): Promise<void> {
-  const [owner] = await transaction
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.id, ownerId))
-    .for('no key update');
-  if (!owner) throw createDeletedError();
+/** Serializes one user's quota checks and avatar changes. */
+async function lockMediaOwner(transaction: Executor, ownerId: string): Promise<void> {
+  if (!(await lockUser(transaction, eq(users.id, ownerId)))) throw createDeletedError();
 }
 
-function translateStorageError(error: unknown): unknown {
-  const isFull =
-    error instanceof Error && 'code' in error && STORAGE_FULL_CODES.includes(String(error.code));
-  return isFull
-    ? new AppError('storage_full', 'the media volume has no free space', { cause: error })
-    : error;
+function toStorageFullError(error: unknown): AppError | undefined {
+  const code = error instanceof Error && 'code' in error ? String(error.code) : '';
+  if (!STORAGE_FULL_CODES.includes(code)) return undefined;
+  return new AppError('storage_full', 'the media volume has no free space', { cause: error });
 }
 
 /** Deletes what a failed upload left behind, and returns the error to report. */
@@ -60,7 +54,7 @@ async function discardUpload(
     (await context.db.$count(media, and(hasPublicId, ne(media.state, 'deleting')))) === 0;
   // A commit can succeed and still report a failure; such a row is no longer `uploading`.
   await deleteMedia(context, sql`${hasPublicId} and ${media.state} = 'uploading'`);
-  return wasDeleted ? createDeletedError() : translateStorageError(error);
+  return wasDeleted ? createDeletedError() : (toStorageFullError(error) ?? error);
 }
 
 /** Inserts the row before any file exists, so that cleanup finds whatever a crash leaves. */
@@ -82,23 +76,22 @@ export async function storeUpload<Result>(
     await lockMediaOwner(transaction, ownerId);
     await steps.checkAdmission(transaction);
     const now = clock.now();
-    await transaction
-      .insert(media)
-      .values({
-        publicId,
-        ownerId,
-        state: 'uploading',
-        bytes: upload.declaredBytes,
-        createdAt: now,
-        updatedAt: now,
-      });
+    await transaction.insert(media).values({
+      publicId,
+      ownerId,
+      state: 'uploading',
+      bytes: upload.declaredBytes,
+      createdAt: now,
+      updatedAt: now,
+    });
     // Before the commit, so that whoever deletes the row also makes every later write fail.
     await mediaStorage.prepareFiles(publicId).catch((error: unknown) => {
-      const translated = translateStorageError(error);
-      if (translated instanceof AppError) throw translated;
-      throw new AppError('service_unavailable', 'the media volume is unavailable', {
-        cause: error,
-      });
+      throw (
+        toStorageFullError(error) ??
+        new AppError('service_unavailable', 'the media volume is unavailable', {
+          cause: error,
+        })
+      );
     });
   });
 
