@@ -25,6 +25,9 @@ export const listings = pgTable(
     reviewedAt: timestamptz(),
   },
   (table) => [
+    index('listings_feed_index')
+      .on(table.reviewedAt, table.itemId)
+      .where(sql`state = 'approved'`),
     index('listings_language_feed_index')
       .on(table.language, table.reviewedAt, table.itemId)
       .where(sql`state = 'approved'`),

@@ -16,7 +16,7 @@ export const reports = pgTable(
       .notNull()
       .references(() => items.id, { onDelete: 'cascade' }),
     commentId: uuid().references(() => comments.id, { onDelete: 'cascade' }),
-    /** Identifies the reporting device, for deduplication. */
+    /** A hash of the item and the reporting device, for deduplication. */
     reporterKey: text().notNull(),
     reason: reportReasonEnum().notNull(),
     text: text(),
@@ -28,7 +28,10 @@ export const reports = pgTable(
       .on(table.itemId, table.reporterKey, table.commentId)
       .nullsNotDistinct(),
     index('reports_open_index')
-      .on(table.itemId, table.createdAt)
+      .on(table.itemId, table.createdAt, table.id)
+      .where(sql`not resolved`),
+    index('reports_queue_index')
+      .on(table.createdAt, table.id)
       .where(sql`not resolved`),
     index('reports_comment_index').on(table.commentId),
   ],

@@ -77,7 +77,7 @@ export const adminContracts = {
     errors: ['already_reviewed'],
   }),
   listReportGroups: defineContract({
-    summary: 'List open reports, grouped by item',
+    summary: 'List open reports grouped by item, longest waiting first',
     method: 'get',
     path: '/admin/reports',
     auth: 'admin',
@@ -101,7 +101,7 @@ export const adminContracts = {
     errors: ['already_reviewed'],
   }),
   suspendUser: defineContract({
-    summary: 'Suspend a user, end their sessions and remove their live items',
+    summary: 'Suspend a user, end their sessions and remove their live items and comments',
     method: 'post',
     path: '/admin/users/:id/suspend',
     auth: 'admin',

@@ -1,4 +1,4 @@
-import { eq, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 
 import { AppError } from '../core/errors.js';
 import type { Executor } from '../db/database.js';
@@ -19,9 +19,10 @@ export function toUser(row: UserRow): User {
   };
 }
 
-/** An account can be deleted between the authentication of a request and its next query. */
+/** An account can end between the authentication of a request and its next query. */
 function requireUser(row: UserRow | undefined): UserRow {
-  if (!row) throw new AppError('unauthorized', 'the account was deleted during the request');
+  if (!row)
+    throw new AppError('unauthorized', 'the account was deleted or suspended during the request');
   return row;
 }
 
@@ -45,6 +46,19 @@ export async function lockUser(
 ): Promise<UserRow | undefined> {
   const [row] = await transaction.select().from(users).where(condition).for('no key update');
   return row;
+}
+
+/**
+ * Holds off a suspension or deletion until `transaction` ends, and throws when one came after the
+ * request was authenticated. Content inserted afterwards cannot escape either.
+ */
+export async function lockActiveUser(transaction: Executor, userId: string): Promise<void> {
+  const [row] = await transaction
+    .select()
+    .from(users)
+    .where(and(eq(users.id, userId), isNull(users.suspendedAt)))
+    .for('key share');
+  requireUser(row);
 }
 
 export async function updateUser(
