@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
@@ -21,6 +21,8 @@ interface ButtonProps {
   onPress: () => void;
   variant?: 'primary' | 'secondary' | 'danger';
   icon?: IconName;
+  /** A mark that the icon font lacks. */
+  leading?: ReactNode;
   trailingIcon?: IconName;
   isDisabled?: boolean;
   isLoading?: boolean;
@@ -32,6 +34,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
+  leading,
   trailingIcon,
   isDisabled = false,
   isLoading = false,
@@ -56,6 +59,7 @@ export function Button({
       style={appearance === VARIANTS.primary && glowStyle}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[appearance.color]} />}
+      {!isLoading && leading}
       {icon && !isLoading && <Icon name={icon} color={appearance.color} size={20} />}
       <Text variant="bodyStrong" color={appearance.color} className="shrink text-center">
         {label}
