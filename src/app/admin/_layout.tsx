@@ -1,0 +1,1 @@
+export { AdminGuard as default } from '@/features/admin/AdminGuard';
