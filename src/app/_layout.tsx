@@ -2,6 +2,8 @@ import '@/global.css';
 
 import type { ReactElement } from 'react';
 
+import { SessionWatcher } from '@/features/auth/SessionWatcher';
+import { OwnedItemsSync } from '@/features/my-items/OwnedItemsSync';
 import { AppProviders } from '@/features/shell/AppProviders';
 import { RootStack } from '@/features/shell/RootStack';
 
@@ -12,6 +14,8 @@ export default function RootLayout(): ReactElement {
   return (
     <AppProviders>
       <RootStack />
+      <SessionWatcher />
+      <OwnedItemsSync />
     </AppProviders>
   );
 }
