@@ -44,8 +44,10 @@ test('cleanup keeps an old upload that a publish is attaching', async () => {
   const post = publishItem(instance, user, { segments }).then(({ body }) => body);
   await breakpoint.waitForBlockedCount();
 
-  await (await deployment.startInstance()).waitForLogEntry('Cleanup finished');
+  const cleaner = await deployment.startInstance();
+  await breakpoint.waitForBlockedCount(2);
   await breakpoint.resumeRequests();
+  await cleaner.waitForLogEntry('Cleanup finished');
 
   expect(await isPdfServed(instance, await post)).toBe(true);
 });

@@ -5,7 +5,7 @@ import type { Deployment } from './deployment.js';
 import { waitUntil } from './instance.js';
 
 const BLOCKED_BACKENDS =
-  'from pg_stat_activity where pg_backend_pid() = any(pg_blocking_pids(pid))';
+  'from pg_stat_activity where datname = current_database() and cardinality(pg_blocking_pids(pid)) > 0';
 
 /**
  * Pauses every request just before it writes a row as `event` describes, such as
