@@ -1,5 +1,7 @@
 import { selectUser } from '@/store/accountSlice';
+import { selectEditedBoardIds } from '@/store/boardEditsSlice';
 import type { AppStore } from '@/store/createStore';
+import { itemBecameUnavailable } from '@/store/itemActions';
 import {
   ownedItemsListed,
   ownedItemsUnlisted,
@@ -41,6 +43,20 @@ async function findUnlistedIds(
   return findUnlistedIds(context, remainingIds, await loadAndRecordPage(context, page.nextCursor));
 }
 
+function listRecordedIds({ store, ownerId }: OwnerContext): string[] {
+  const state = store.getState();
+  const records = selectOwnedItemRecords(state, ownerId).filter(
+    ({ status }) => status !== 'expired',
+  );
+  // Signing out deletes the records and keeps the edits.
+  return [...new Set([...records.map(({ id }) => id), ...selectEditedBoardIds(state, ownerId)])];
+}
+
+function recordUnlistedItems({ store }: OwnerContext, itemIds: string[]): void {
+  store.dispatch(ownedItemsUnlisted({ itemIds, now: getServerTime() }));
+  for (const itemId of itemIds) store.dispatch(itemBecameUnavailable(itemId));
+}
+
 /**
  * Loads a page of the owner's items. Loading the first page also finds the recorded items that have
  * expired or were deleted on another phone.
@@ -52,13 +68,11 @@ export async function loadOwnedItems(
   if (cursor) return loadAndRecordPage(context, cursor);
 
   // Read before the request, so that an item published meanwhile is not taken for a deleted one.
-  const recordedIds = selectOwnedItemRecords(context.store.getState(), context.ownerId)
-    .filter(({ status }) => status !== 'expired')
-    .map(({ id }) => id);
+  const recordedIds = listRecordedIds(context);
   const firstPage = await loadAndRecordPage(context);
 
   findUnlistedIds(context, recordedIds, firstPage).then(
-    (itemIds) => context.store.dispatch(ownedItemsUnlisted({ itemIds, now: getServerTime() })),
+    (itemIds) => recordUnlistedItems(context, itemIds),
     // The first page does not wait for later ones. The next load repeats a search that failed.
     () => undefined,
   );

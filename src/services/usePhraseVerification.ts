@@ -20,5 +20,7 @@ export function useVerifyPhraseMutation(itemId: string): UseMutationResult<void,
       if (item.id !== itemId) throw new RequestError('not_found');
       dispatch(ownPhraseLearned({ item, phrase }));
     },
+    // The mutation cache would otherwise hold the phrase.
+    gcTime: 0,
   });
 }

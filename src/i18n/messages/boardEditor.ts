@@ -4,6 +4,7 @@ export const boardEditor = defineMessages({
   en: {
     title: 'Edit Board',
     view: 'View Board',
+    viewShort: 'View',
     status: {
       saved: 'All changes saved',
       saving: 'Saving…',
@@ -15,7 +16,7 @@ export const boardEditor = defineMessages({
     },
     failedTitle: 'Your changes are safe on this phone',
     offlineMessage: 'They’ll go live as soon as Sayso can be reached.',
-    tooManySegments: 'A Board holds up to {{max}} segments. Delete {{count}} to save it.',
+    tooManySegments: 'A Board holds up to {{max}} parts. Delete {{count}} to save it.',
     conflict: {
       title: 'Changed on another phone',
       message: 'Your changes aren’t live yet. Apply them to the latest version to keep both.',
@@ -25,16 +26,14 @@ export const boardEditor = defineMessages({
       discardMessage: 'The Board stays as the other phone saved it. This can’t be undone.',
       discardConfirm: 'Discard',
       duplicateTitle: 'Both versions were kept',
-      duplicateMessage: 'Both phones changed the same segment. Delete the one you don’t need.',
+      duplicateMessage: 'Both phones changed the same part. Delete the one you don’t need.',
     },
     deleteNow: 'Delete now',
     lastSegmentMessage:
-      'A Board needs at least one segment. Add another one first, or delete “{{title}}” for everyone. This can’t be undone.',
+      'A Board needs at least one part. Add another one first, or delete “{{title}}” for everyone. This can’t be undone.',
     goneMessage: 'This Board has expired or was deleted.',
     notEditableTitle: 'This can’t be edited',
     notEditableMessage: 'Only a Board can be changed, and only by the person who made it.',
-    signedOutTitle: 'Sign in to edit this Board',
-    signedOutMessage: 'Any unsaved changes are kept on this phone.',
     goToMyItems: 'Go to My items',
     extend: {
       action: 'Extend',
@@ -51,6 +50,7 @@ export const boardEditor = defineMessages({
   zh: {
     title: '编辑看板',
     view: '查看看板',
+    viewShort: '查看',
     status: {
       saved: '所有修改已保存',
       saving: '正在保存…',
@@ -62,7 +62,7 @@ export const boardEditor = defineMessages({
     },
     failedTitle: '修改已保留在这部手机上',
     offlineMessage: '连上 Sayso 后会自动保存。',
-    tooManySegments: '看板最多 {{max}} 段内容，请删除 {{count}} 段后保存。',
+    tooManySegments: '看板最多 {{max}} 项内容，请删除 {{count}} 项后保存。',
     conflict: {
       title: '另一部手机修改了看板',
       message: '你的修改还未生效。把它合并到最新版本，两边的修改都会保留。',
@@ -72,16 +72,14 @@ export const boardEditor = defineMessages({
       discardMessage: '看板将保持另一部手机保存的版本。此操作无法撤销。',
       discardConfirm: '放弃',
       duplicateTitle: '两个版本都已保留',
-      duplicateMessage: '两部手机改了同一段内容，请删除不需要的那个。',
+      duplicateMessage: '两部手机改了同一项内容，请删除不需要的那个。',
     },
     deleteNow: '立即删除',
     lastSegmentMessage:
-      '看板至少要有一段内容。你可以先添加新内容，或为所有人删除“{{title}}”。删除后无法撤销。',
+      '看板至少要有一项内容。你可以先添加新内容，或为所有人删除“{{title}}”。删除后无法撤销。',
     goneMessage: '这个看板已过期或已被删除。',
     notEditableTitle: '无法编辑',
     notEditableMessage: '只有看板可以修改，而且只能由创建者修改。',
-    signedOutTitle: '登录后编辑这个看板',
-    signedOutMessage: '未保存的修改会保留在这部手机上。',
     goToMyItems: '前往我的内容',
     extend: {
       action: '延期',

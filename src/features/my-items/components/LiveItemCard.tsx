@@ -10,6 +10,7 @@ import { InlineMessage } from '@/components/InlineMessage';
 import { KindBadge } from '@/components/KindBadge';
 import { Text } from '@/components/Text';
 import type { OwnedItem } from '@/services/generated/schema';
+import { selectHasUnsavedChanges } from '@/store/boardEditsSlice';
 import { useAppSelector } from '@/store/hooks';
 import { selectKnownPhrase } from '@/store/selectKnownPhrase';
 
@@ -46,7 +47,7 @@ function RemovedItemCard({ item }: { item: OwnedItem }): ReactElement {
 export function LiveItemCard({ item, onShowActions }: LiveItemCardProps): ReactElement {
   const { t } = useTranslation();
   const phrase = useAppSelector((state) => selectKnownPhrase(state, item.id));
-  const hasUnsavedChanges = useAppSelector((state) => item.id in state.boardEdits);
+  const hasUnsavedChanges = useAppSelector((state) => selectHasUnsavedChanges(state, item.id));
   const { id, kind, title, listing } = item;
 
   if (item.status === 'removed') return <RemovedItemCard item={item} />;

@@ -1,0 +1,1 @@
+export { BoardEditorScreen as default } from '@/features/board-editor/BoardEditorScreen';
