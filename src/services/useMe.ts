@@ -69,15 +69,15 @@ export function useAvatarMutation(): UseMutationResult<User, Error, PickedFile |
   return useProfileMutation((api, file) => (file ? uploadAvatar(api, file) : deleteAvatar(api)));
 }
 
-/** Takes the id of the signed-in user. */
-export function useDeleteAccountMutation(): UseMutationResult<void, Error, string> {
+/** Takes the signed-in user. */
+export function useDeleteAccountMutation(): UseMutationResult<void, Error, User> {
   const api = useApiClient();
   const dispatch = useAppDispatch();
 
   return useMutation({
     mutationFn: () => deleteMe(api),
-    onSuccess: (_result, userId) => {
-      dispatch(sessionEnded({ userId, reason: 'account_deleted' }));
+    onSuccess: (_result, user) => {
+      dispatch(sessionEnded({ userId: user.id, reason: 'account_deleted' }));
     },
   });
 }

@@ -13,6 +13,7 @@ import { useGoogleLogInMutation } from '@/services/useAuth';
 import { hasErrorCode } from '@/utils/requestError';
 
 import { useFinishSignIn } from '../useFinishSignIn';
+import { GoogleMark } from './GoogleMark';
 
 /** Signs in or creates an account with Google. It sits above the email form, with a divider. */
 export function GoogleButton({ googleSignIn }: { googleSignIn: GoogleSignIn }): ReactElement {
@@ -43,6 +44,7 @@ export function GoogleButton({ googleSignIn }: { googleSignIn: GoogleSignIn }): 
     <>
       <Button
         variant="secondary"
+        leading={<GoogleMark />}
         label={t('auth.google')}
         isLoading={prompt.isPending || logIn.isPending}
         onPress={continueWithGoogle}
