@@ -1,7 +1,13 @@
 import { defineConfig } from '@playwright/test';
 
 import { OFFLINE_EXPO_ENVIRONMENT } from './dev/scripts/defaults';
-import { API_PORT, API_URL, findChromium, FLOW_DATABASE_URL, PREVIEW_URL } from './e2e/settings';
+import {
+  API_PORT,
+  API_URL,
+  CHROMIUM_LAUNCH_OPTIONS,
+  FLOW_DATABASE_URL,
+  PREVIEW_URL,
+} from './e2e/settings';
 
 const apiServer = {
   name: 'api',
@@ -44,16 +50,6 @@ export default defineConfig({
     timezoneId: 'UTC',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: findChromium(),
-      args: [
-        '--disable-background-networking',
-        '--disable-component-update',
-        '--disable-quic',
-        '--disable-sync',
-        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
-        '--use-fake-device-for-media-stream',
-      ],
-    },
+    launchOptions: CHROMIUM_LAUNCH_OPTIONS,
   },
 });

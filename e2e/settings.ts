@@ -17,10 +17,23 @@ export const FLOW_DATABASE_URL = Object.assign(
   { pathname: `/sayso_flows_${API_PORT}` },
 ).href;
 
-export function findChromium(): string {
+function findChromium(): string {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
   const script = CHROMIUM_COMMANDS.map((command) => `command -v ${command}`).join(' || ');
   const executablePath = execFileSync('sh', ['-c', `${script} || true`], { encoding: 'utf8' });
   if (!executablePath) throw new Error('Chromium is not on PATH: install it or set CHROMIUM_PATH');
   return executablePath.trim();
 }
+
+/** Pages reach loopback only, and get a generated picture from the camera. */
+export const CHROMIUM_LAUNCH_OPTIONS = {
+  executablePath: findChromium(),
+  args: [
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--disable-quic',
+    '--disable-sync',
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+    '--use-fake-device-for-media-stream',
+  ],
+};

@@ -4,6 +4,8 @@ import path from 'node:path';
 import { chromium, type Page } from '@playwright/test';
 import type { FullConfig, Reporter, Suite, TestCase } from '@playwright/test/reporter';
 
+import { CHROMIUM_LAUNCH_OPTIONS } from '../settings';
+
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const CAPTURES_PER_SHEET = 8;
 
@@ -66,10 +68,8 @@ async function writeSheets(page: Page, sheetName: string, captures: Capture[]): 
 /** Writes each capture to screenshots/scenes, and contact sheets of them to screenshots. */
 export default class ContactSheetReporter implements Reporter {
   private tests: TestCase[] = [];
-  private config?: FullConfig;
 
-  onBegin(config: FullConfig, suite: Suite): void {
-    this.config = config;
+  onBegin(_config: FullConfig, suite: Suite): void {
     this.tests = suite.allTests();
   }
 
@@ -77,7 +77,7 @@ export default class ContactSheetReporter implements Reporter {
     const capturesBySheet = groupCaptures(this.tests);
     if (capturesBySheet.size === 0) return;
 
-    const browser = await chromium.launch(this.config?.projects[0]?.use.launchOptions);
+    const browser = await chromium.launch(CHROMIUM_LAUNCH_OPTIONS);
     const page = await browser.newPage();
     for (const [sheetName, captures] of capturesBySheet) {
       await writeSheets(page, sheetName, captures);

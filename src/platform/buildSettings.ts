@@ -1,9 +1,9 @@
 import Constants from 'expo-constants';
 import { z } from 'zod';
 
-export const buildSettingsSchema = z.object({
-  apiUrl: z.url().transform((url) => url.replace(/\/+$/, '')),
-  contactEmail: z.email(),
+const buildSettingsSchema = z.object({
+  apiUrl: z.string(),
+  contactEmail: z.string(),
   googleIosClientId: z.string().optional(),
   googleAndroidClientId: z.string().optional(),
   sentryDsn: z.string().optional(),

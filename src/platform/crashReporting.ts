@@ -1,4 +1,5 @@
 import * as Sentry from '@sentry/react-native';
+import Constants from 'expo-constants';
 
 import type { Dependencies } from './dependencies';
 
@@ -10,7 +11,8 @@ function removeUserData(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
   const { type, event_id, timestamp, level, platform, release, dist, environment } = event;
   const values = event.exception?.values?.map((exception) => ({
     type: exception.type,
-    stacktrace: exception.stacktrace,
+    // The stack starts with the message, and a line of it that holds a URL parses as a frame.
+    stacktrace: { frames: exception.stacktrace?.frames?.filter((frame) => frame.colno) },
     mechanism: exception.mechanism && {
       type: exception.mechanism.type,
       handled: exception.mechanism.handled,
@@ -31,6 +33,7 @@ export function startCrashReporting(dsn: string | undefined): Dependencies['repo
 
   Sentry.init({
     dsn,
+    release: `sayso@${Constants.expoConfig?.version}`,
     // The native SDKs store events while offline, and their own events bypass beforeSend.
     enableNative: false,
     enableAutoSessionTracking: false,
