@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { OFFLINE_EXPO_ENVIRONMENT } from './dev/scripts/defaults';
+import { OFFLINE_EXPO_ENVIRONMENT } from './dev/scripts/expoEnvironment';
 import {
   API_PORT,
   API_URL,

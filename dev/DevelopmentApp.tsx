@@ -3,7 +3,6 @@ import type { Dependencies } from '@/platform/dependencies';
 import { use, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-
 import { isDesktopWindow, PhoneFrame } from './browser/PhoneFrame';
 
 // Imported on demand, because each set of dependencies loads on its own platform only.

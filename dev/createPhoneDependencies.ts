@@ -1,4 +1,3 @@
-
 import { createDeviceDependencies } from '@/platform/createDeviceDependencies';
 import type { Dependencies } from '@/platform/dependencies';
 import Constants from 'expo-constants';

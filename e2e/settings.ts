@@ -1,7 +1,6 @@
 import { execFileSync } from 'node:child_process';
 
-import { DEFAULT_DATABASE_URL } from '../dev/scripts/defaults';
-
+const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432';
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export const API_PORT = Number(process.env.E2E_API_PORT ?? 4010);

@@ -3,7 +3,6 @@ import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import type { ReactElement } from 'react';
 
-
 function toInputValue(date: Date): string {
   return format(date, "yyyy-MM-dd'T'HH:mm");
 }

@@ -1,7 +1,6 @@
 import type { DraftFiles } from '@/platform/dependencies';
 import { createStore, del, entries, set } from 'idb-keyval';
 
-
 import { readBlob } from './readBlob';
 
 export async function createBrowserDraftFiles(): Promise<DraftFiles> {

@@ -26,6 +26,10 @@
       textarea {
         outline: none;
       }
+      /* A phone's multiline field grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       /* Be Vietnam Pro has no Chinese glyphs. A phone falls back to its sans-serif at that weight. */
       body {
         font-synthesis: none;

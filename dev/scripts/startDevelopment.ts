@@ -1,56 +1,63 @@
-import { spawnSync } from 'node:child_process';
+import { spawn, type ChildProcess, type SpawnOptions } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { setTimeout as delay } from 'node:timers/promises';
 
-import concurrently from 'concurrently';
+import { OFFLINE_EXPO_ENVIRONMENT } from './expoEnvironment';
 
-import { DEFAULT_DATABASE_URL, OFFLINE_EXPO_ENVIRONMENT } from './defaults';
-
-const ROOT_DIRECTORY = path.join(__dirname, '../..');
-const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
+const DEV_DIRECTORY = path.join(__dirname, '..');
+const SERVER_DIRECTORY = path.join(DEV_DIRECTORY, '../server');
+const HEALTH_POLL_INTERVAL_MS = 300;
 
 const apiPort = process.env.PORT ?? '4000';
 const expoPort = process.env.EXPO_PORT ?? '8081';
-const serverEnvironment = {
-  PORT: apiPort,
-  DATABASE_URL: process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL,
-};
-const expoEnvironment = {
-  ...OFFLINE_EXPO_ENVIRONMENT,
-  EXPO_PUBLIC_API_PORT: apiPort,
-  // Stops the download of the DevTools shell and the mDNS advertisement.
-  EXPO_UNSTABLE_HEADLESS: '1',
-};
+const children: ChildProcess[] = [];
+let isStopping = false;
 
-if (!existsSync(path.join(SERVER_DIRECTORY, 'node_modules'))) {
-  console.error('The server has no packages yet: run "npm ci --prefix server", then try again.');
-  process.exit(1);
+function stopAll(exitCode: number): void {
+  if (isStopping) return;
+  isStopping = true;
+  process.exitCode = exitCode;
+  for (const child of children) child.kill();
 }
 
-// The server's file watcher outlives a failed start, so the database is checked beforehand.
-const databaseCheck = spawnSync(process.execPath, ['--import', 'tsx', 'dev/checkDatabase.ts'], {
-  cwd: SERVER_DIRECTORY,
-  env: { ...process.env, ...serverEnvironment },
-  stdio: 'inherit',
-});
-if (databaseCheck.status !== 0) process.exit(1);
+/** When one process ends, the other ends too. Expo, not this script, receives a typed Ctrl-C. */
+function startNodeProcess(args: string[], options: SpawnOptions): void {
+  const child = spawn(process.execPath, args, options);
+  child.on('exit', (exitCode) => stopAll(exitCode ?? 0));
+  children.push(child);
+}
 
-console.log(`Open Sayso at http://localhost:${expoPort} (the first load takes about a minute).`);
-console.log('On a phone on this network, scan the QR code below with Expo Go.\n');
+async function isApiHealthy(): Promise<boolean> {
+  const response = await fetch(`http://localhost:${apiPort}/health`).catch(() => null);
+  return response?.ok ?? false;
+}
 
-const { result } = concurrently(
-  [
-    // Only Expo reads the keyboard.
-    { command: 'npm run --silent dev < /dev/null', cwd: SERVER_DIRECTORY, env: serverEnvironment },
-    {
-      command: ['expo start dev --port', expoPort, ...process.argv.slice(2)].join(' '),
-      cwd: ROOT_DIRECTORY,
-      env: expoEnvironment,
-    },
-  ],
-  // Raw mode gives Expo the terminal, which it needs to show the QR code.
-  { raw: true, killOthersOn: ['success', 'failure'], successCondition: 'first' },
-);
-result.catch(() => {
-  process.exitCode = 1;
-});
+async function startDevelopment(): Promise<void> {
+  if (!existsSync(path.join(SERVER_DIRECTORY, 'node_modules'))) {
+    console.error('The server has no packages yet: run "npm ci --prefix server", then try again.');
+    return stopAll(1);
+  }
+
+  startNodeProcess(['--import', 'tsx', 'dev/main.ts'], {
+    cwd: SERVER_DIRECTORY,
+    env: { ...process.env, PORT: apiPort },
+    stdio: ['ignore', 'inherit', 'inherit'],
+  });
+  // Expo starts second, so that its output does not bury the reason why the server cannot start.
+  while (!isStopping && !(await isApiHealthy())) await delay(HEALTH_POLL_INTERVAL_MS);
+  if (isStopping) return;
+
+  console.log(`App: http://localhost:${expoPort} (the first load takes up to a minute)`);
+  console.log('Phone: scan the QR code below with Expo Go, on the same network\n');
+  const expoArgs = ['start', '--port', expoPort, ...process.argv.slice(2)];
+  startNodeProcess([require.resolve('expo/bin/cli'), ...expoArgs], {
+    cwd: DEV_DIRECTORY,
+    env: { ...process.env, ...OFFLINE_EXPO_ENVIRONMENT, EXPO_PUBLIC_API_PORT: apiPort },
+    stdio: 'inherit',
+  });
+}
+
+process.on('SIGINT', () => stopAll(0));
+process.on('SIGTERM', () => stopAll(0));
+void startDevelopment();

@@ -1,3 +1,6 @@
+import { rm } from 'node:fs/promises';
+
+import { getDevMediaDirectory } from './config.js';
 import { dropDatabase, getDatabaseName } from './databaseAdmin.js';
 
 const databaseUrl = process.env.DATABASE_URL ?? '';
@@ -7,3 +10,4 @@ if (!/^sayso_flows_\d+$/.test(databaseName)) {
 }
 
 await dropDatabase(databaseUrl);
+await rm(getDevMediaDirectory(databaseUrl), { recursive: true, force: true });
