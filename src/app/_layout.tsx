@@ -3,6 +3,7 @@ import '@/global.css';
 import type { ReactElement } from 'react';
 
 import { SessionWatcher } from '@/features/auth/SessionWatcher';
+import { BoardEditSaver } from '@/features/board-editor/BoardEditSaver';
 import { OwnedItemsSync } from '@/features/my-items/OwnedItemsSync';
 import { AppProviders } from '@/features/shell/AppProviders';
 import { RootStack } from '@/features/shell/RootStack';
@@ -16,6 +17,7 @@ export default function RootLayout(): ReactElement {
       <RootStack />
       <SessionWatcher />
       <OwnedItemsSync />
+      <BoardEditSaver />
     </AppProviders>
   );
 }

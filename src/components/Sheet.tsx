@@ -1,9 +1,4 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, View } from 'react-native';
@@ -13,8 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_PADDING } from '@/constants/tokens';
 
 import { IconButton } from './IconButton';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
 import { Text } from './Text';
-import { useTheme } from './Theme';
 import { useBottomPadding } from './useBottomPadding';
 
 const FULL_HEIGHT_SNAP_POINTS = ['92%'];
@@ -28,18 +23,6 @@ interface SheetProps {
   children: ReactNode;
 }
 
-function renderBackdrop(props: BottomSheetBackdropProps): ReactElement {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      accessible={false}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.6}
-    />
-  );
-}
-
 /**
  * A bottom sheet that is open for as long as it is mounted: `{isOpen && <Sheet … />}`. Its content
  * renders in a portal, outside the navigator, so route hooks belong in the component above it.
@@ -51,7 +34,6 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const paddingBottom = useBottomPadding() + keyboardHeight;
@@ -123,9 +105,9 @@ export function Sheet({
       enableDynamicSizing={!isFullHeight}
       enableContentPanningGesture={!isFullHeight}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
-      backdropComponent={renderBackdrop}
-      backgroundStyle={{ backgroundColor: colors.card, borderRadius: 28 }}
-      handleIndicatorStyle={{ backgroundColor: colors.muted, opacity: 0.5, width: 40 }}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
       {isFullHeight ? (

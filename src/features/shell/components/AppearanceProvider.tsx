@@ -1,6 +1,7 @@
 import { useLocales } from 'expo-localization';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { colorScheme } from 'nativewind';
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 
@@ -24,6 +25,9 @@ export function AppearanceProvider({
   const scheme = preferences.theme === 'system' ? systemScheme : preferences.theme;
   const language = preferences.language === 'system' ? systemLanguage : preferences.language;
   const i18n = useMemo(() => createI18n(language), [language]);
+
+  // Native pickers and menus follow the system appearance, not the app's colors.
+  useEffect(() => colorScheme.set(preferences.theme), [preferences.theme]);
 
   return (
     <I18nextProvider i18n={i18n}>
