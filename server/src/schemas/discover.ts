@@ -30,9 +30,14 @@ const listedPostSchema = z
   .meta({ id: 'ListedPost' });
 export type ListedPost = z.infer<typeof listedPostSchema>;
 
+// `?category=` is how a form or a URL template spells "All".
+function omitEmpty(value: unknown): unknown {
+  return value === '' ? undefined : value;
+}
+
 const discoverQuerySchema = pageQuerySchema.extend({
-  category: categorySchema.optional(),
-  lang: languageSchema.optional(),
+  category: z.preprocess(omitEmpty, categorySchema.optional()),
+  lang: z.preprocess(omitEmpty, languageSchema.optional()),
 });
 export type DiscoverQuery = z.infer<typeof discoverQuerySchema>;
 
