@@ -14,7 +14,10 @@ test.each([
   [{ displayName: ' 林晓雨 ' }, { displayName: '林晓雨', language: 'en' }],
   [{ language: 'zh' }, { displayName: 'Ann', language: 'zh' }],
   [{}, { displayName: 'Ann', language: 'en' }],
-  [{ role: 'admin', email: 'bob@example.com' }, { role: 'user', email: 'ann@example.com' }],
+  [
+    { role: 'admin', email: 'bob@example.com' },
+    { role: 'user', email: 'ann@example.com' },
+  ],
 ])('PATCH /me with %j changes only the allowed fields that it names', async (body, expected) => {
   const server = await createTestServer();
   const user = await insertPasswordUser(server);

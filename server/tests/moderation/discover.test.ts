@@ -94,7 +94,14 @@ test('uses the first photo as the cover', async () => {
   expect(card.cover).toEqual({ url: '/first' });
 });
 
-const TABLE = { type: 'table', rows: [['Day 1', 'Kyoto'], ['', ''], ['Nara', '']] };
+const TABLE = {
+  type: 'table',
+  rows: [
+    ['Day 1', 'Kyoto'],
+    ['', ''],
+    ['Nara', ''],
+  ],
+};
 
 test.each([
   ['the first text', [TABLE, { type: 'text', text: ' One\n\ntwo ' }], 'One two'],

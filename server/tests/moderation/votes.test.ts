@@ -12,7 +12,9 @@ test('counts parallel votes of one user once', async () => {
 
   const responses = await sendInParallel(10, () => voter.put(`/items/${post.id}/vote`));
 
-  expect(responses.map(({ body }) => body)).toEqual(Array(10).fill({ voteCount: 1, hasVoted: true }));
+  expect(responses.map(({ body }) => body)).toEqual(
+    Array(10).fill({ voteCount: 1, hasVoted: true }),
+  );
 });
 
 test('counts every parallel vote of different users', async () => {

@@ -68,21 +68,24 @@ test.each([
   ['HEIC', createHeic],
   ['MP4', createVideo],
   ['PDF', createPdf],
-])('a truncated %s is stored whole or refused without leaving a file', async (_name, createFile) => {
-  const server = await createTestServer();
-  const user = await insertUser(server);
-  const content = await createFile();
+])(
+  'a truncated %s is stored whole or refused without leaving a file',
+  async (_name, createFile) => {
+    const server = await createTestServer();
+    const user = await insertUser(server);
+    const content = await createFile();
 
-  const property = fc.asyncProperty(fc.nat(content.length - 1), async (length) => {
-    const filesBefore = await listStoredFiles(server);
-    const response = await uploadFile(server, user, content.subarray(0, length));
-    expectDocumentedResponse('uploadMedia', response);
-    if (response.ok) await createClient(server, user).get(response.body.url).expect(200);
-    else expect(await listStoredFiles(server)).toEqual(filesBefore);
-  });
+    const property = fc.asyncProperty(fc.nat(content.length - 1), async (length) => {
+      const filesBefore = await listStoredFiles(server);
+      const response = await uploadFile(server, user, content.subarray(0, length));
+      expectDocumentedResponse('uploadMedia', response);
+      if (response.ok) await createClient(server, user).get(response.body.url).expect(200);
+      else expect(await listStoredFiles(server)).toEqual(filesBefore);
+    });
 
-  await fc.assert(property, { seed: SEED, numRuns: 15, endOnFailure: true });
-});
+    await fc.assert(property, { seed: SEED, numRuns: 15, endOnFailure: true });
+  },
+);
 
 test('publishes and opens 30 segments of 5,000 Chinese characters', async () => {
   const server = await createTestServer();
@@ -103,7 +106,10 @@ test.each([
 
   const response = await publishItem(server, await insertUser(server), { segments });
 
-  expect(response.body).toEqual({ code: 'invalid_request', message: expect.stringContaining(field) });
+  expect(response.body).toEqual({
+    code: 'invalid_request',
+    message: expect.stringContaining(field),
+  });
 });
 
 test('applies the body limit after decompression', async () => {

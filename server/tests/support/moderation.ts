@@ -25,7 +25,13 @@ export async function insertComment(server, itemId, overrides = {}) {
   const { author = await insertUser(server), ...columns } = overrides;
   const [comment] = await server.db
     .insert(comments)
-    .values({ itemId, authorId: author.id, text: 'Nice', createdAt: server.clock.now(), ...columns })
+    .values({
+      itemId,
+      authorId: author.id,
+      text: 'Nice',
+      createdAt: server.clock.now(),
+      ...columns,
+    })
     .returning();
   return { author, comment };
 }
