@@ -6,7 +6,7 @@ import type { RemuxRequest } from './videos.js';
 import type { DecodedImage, TaskResult } from './worker.js';
 
 const TASK_TIMEOUT_MS = 120_000;
-const IDLE_TIMEOUT_MS = 60_000;
+const REMUX_IDLE_TIMEOUT_MS = 60_000;
 
 export interface WorkerPool {
   decodeHeic(filePath: string): Promise<DecodedImage>;
@@ -20,41 +20,48 @@ function isResourceLimitError(error: unknown): boolean {
   );
 }
 
-/**
- * Runs the parsers that are written in JavaScript and WebAssembly off the event loop. A file that
- * makes one of them loop or allocate without end costs a worker thread, not the server.
- */
-export function createWorkerPool(workerUrl: URL, maxThreads: number): WorkerPool {
-  const pool = new Piscina({
+function createTaskRunner<Input, Value>(
+  name: keyof WorkerPool,
+  workerUrl: URL,
+  options: { maxThreads: number; idleTimeout: number },
+): (input: Input) => Promise<Value> {
+  const pool = new Piscina<Input, TaskResult<Value>>({
+    ...options,
     filename: workerUrl.href,
+    name,
     minThreads: 0,
-    maxThreads,
-    idleTimeout: IDLE_TIMEOUT_MS,
     // A small young generation is collected often, which frees packet buffers as a remux proceeds.
     resourceLimits: { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 3 },
   });
   // An error in a thread without a task concerns no upload, and the pool replaces the thread.
   pool.on('error', () => undefined);
   // Tasks queue here and not in the pool, so that waiting does not count toward their timeout.
-  const limitConcurrency = pLimit(maxThreads);
+  const limitConcurrency = pLimit(options.maxThreads);
 
-  async function runTask<Value>(name: keyof WorkerPool, input: unknown): Promise<Value> {
-    let result: TaskResult<Value>;
-    try {
-      result = (await limitConcurrency(() =>
-        pool.run(input, { name, signal: AbortSignal.timeout(TASK_TIMEOUT_MS) }),
-      )) as TaskResult<Value>;
-    } catch (error) {
+  return async (input) => {
+    const result = await limitConcurrency(() =>
+      pool.run(input, { signal: AbortSignal.timeout(TASK_TIMEOUT_MS) }),
+    ).catch((error: unknown) => {
       if (!isResourceLimitError(error)) throw error;
       throw new AppError('corrupt_file', 'file exceeds the time or memory limit of its parser');
-    }
+    });
     if ('value' in result) return result.value;
     if ('refusal' in result) throw new AppError(result.refusal.code, result.refusal.message);
     throw Object.assign(new Error(result.systemError.message), result.systemError);
-  }
+  };
+}
 
+/**
+ * Runs the parsers that are written in JavaScript and WebAssembly off the event loop. A file that
+ * makes one of them loop or allocate without end costs a worker thread, not the server.
+ */
+export function createWorkerPool(workerUrl: URL, maxThreads: number): WorkerPool {
   return {
-    decodeHeic: (filePath) => runTask('decodeHeic', filePath),
-    remuxVideo: (request) => runTask('remuxVideo', request),
+    // WebAssembly memory never shrinks, so only ending the thread returns it.
+    decodeHeic: createTaskRunner('decodeHeic', workerUrl, { maxThreads: 1, idleTimeout: 0 }),
+    remuxVideo: createTaskRunner('remuxVideo', workerUrl, {
+      maxThreads,
+      idleTimeout: REMUX_IDLE_TIMEOUT_MS,
+    }),
   };
 }
