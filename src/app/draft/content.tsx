@@ -1,0 +1,1 @@
+export { DraftContentScreen as default } from '@/features/create/DraftContentScreen';

@@ -1,0 +1,1 @@
+export { DraftDetailsScreen as default } from '@/features/create/DraftDetailsScreen';

@@ -1,0 +1,1 @@
+export { DraftPreviewScreen as default } from '@/features/create/DraftPreviewScreen';
