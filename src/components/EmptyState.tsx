@@ -24,7 +24,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   return (
-    <View className="w-full max-w-[340px] grow items-center justify-center gap-2 self-center py-8">
+    <View className="w-full max-w-[304px] grow items-center justify-center gap-2 self-center py-8">
       <IconTile icon={icon} color={color} size={76} />
       <Text role="heading" variant="heading" className="mt-3 text-center">
         {title}

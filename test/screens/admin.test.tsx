@@ -107,7 +107,7 @@ test('leaves the item live when its reports are dismissed', async () => {
 
 test('removes a reported item after confirmation', async () => {
   const { record } = await renderReports();
-  await pressLastButton('Remove');
+  await pressLastButton('Remove Post');
 
   await pressLastButton('Remove item');
 

@@ -33,6 +33,7 @@ defineScenes('admin', [
         .getByRole('button', { name: t('admin.reject') })
         .first()
         .click();
+      await page.getByLabel(t('admin.noteLabel')).click();
       await page.getByLabel(t('admin.noteLabel')).fill('Please add the quantities.');
     },
   },

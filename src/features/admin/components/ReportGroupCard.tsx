@@ -75,7 +75,7 @@ export function ReportGroupCard({ group, onSanction }: ReportGroupCardProps): Re
             />
             <Button
               variant="danger"
-              label={t('admin.remove')}
+              label={t('admin.remove', { kind: t(`common.kind.${group.kind}`) })}
               onPress={() => onSanction({ type: 'removeItem', targetId: itemId, subject: title })}
               className="grow"
             />
