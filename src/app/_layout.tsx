@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { SessionWatcher } from '@/features/auth/SessionWatcher';
 import { BoardEditSaver } from '@/features/board-editor/BoardEditSaver';
 import { OwnedItemsSync } from '@/features/my-items/OwnedItemsSync';
+import { UploadRunner } from '@/features/segments/uploads/UploadRunner';
 import { AppProviders } from '@/features/shell/AppProviders';
 import { RootStack } from '@/features/shell/RootStack';
 
@@ -18,6 +19,7 @@ export default function RootLayout(): ReactElement {
       <SessionWatcher />
       <OwnedItemsSync />
       <BoardEditSaver />
+      <UploadRunner />
     </AppProviders>
   );
 }
