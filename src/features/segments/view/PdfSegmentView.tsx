@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
@@ -16,7 +16,7 @@ import { useAnnouncement } from '@/utils/useAnnouncement';
 export function PdfSegmentView({ itemId, media }: { itemId: string; media: Media }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { pdfViewer } = useDependencies();
+  const { pdfViewer, reportError } = useDependencies();
   const resolveUrl = useResolveUrl();
   const name = media.pageName ?? t('segmentView.pdfUntitled');
   const { mutate, isPending, isError } = useMutation({
@@ -25,6 +25,12 @@ export function PdfSegmentView({ itemId, media }: { itemId: string; media: Media
   });
   const errorMessage = isError ? t('segmentView.pdfFailed') : undefined;
   useAnnouncement(errorMessage);
+
+  // A download is needed only while its segment is shown, so no copy can outlive the item.
+  useEffect(
+    () => () => void pdfViewer.deleteItemPdfs(itemId).catch(reportError),
+    [pdfViewer, itemId, reportError],
+  );
 
   function openPdf(): void {
     if (!isPending) mutate();

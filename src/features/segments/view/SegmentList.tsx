@@ -14,7 +14,7 @@ const SCROLL_ANCHOR = { minIndexForVisible: 0 };
 
 const styles = StyleSheet.create({ row: { paddingTop: 14 } });
 
-interface SegmentListProps extends Pick<FlatListProps<Segment>, 'refreshControl'> {
+interface SegmentListProps extends Pick<FlatListProps<Segment>, 'refreshControl' | 'onScroll'> {
   /** Groups the downloaded PDFs. Any constant will do for a draft. */
   itemId: string;
   /** Media URLs are root-relative API paths or the URIs of local files. */
@@ -27,7 +27,7 @@ export function SegmentList({
   itemId,
   segments,
   header,
-  refreshControl,
+  ...listProps
 }: SegmentListProps): ReactElement {
   const padding = useContentPadding();
   const isFocused = useIsFocused();
@@ -52,6 +52,7 @@ export function SegmentList({
 
   return (
     <FlatList
+      {...listProps}
       testID="segment-list"
       data={segments}
       keyExtractor={({ id }) => id}
@@ -71,7 +72,7 @@ export function SegmentList({
       )}
       ListHeaderComponent={header}
       contentContainerStyle={padding}
-      refreshControl={refreshControl}
+      scrollEventThrottle={50}
       maintainVisibleContentPosition={SCROLL_ANCHOR}
       // Android's default detaches off-screen rows, which breaks text selection in them.
       removeClippedSubviews={false}

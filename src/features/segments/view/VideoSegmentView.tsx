@@ -7,6 +7,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useResolveUrl } from '@/components/ApiUrlContext';
 import { Text } from '@/components/Text';
 import type { Media } from '@/services/generated/schema';
+import { formatPlaybackTime } from '@/utils/formatPlaybackTime';
 
 import { MediaFailure } from './MediaFailure';
 import { getAspectRatio } from './mediaLayout';
@@ -19,11 +20,6 @@ const MAX_ASPECT_RATIO = 2;
 const FORWARD_BUFFER_SEC = 5;
 
 const styles = StyleSheet.create({ video: { width: '100%', height: '100%' } });
-
-function formatPlayingTime(durationSec: number): string {
-  const totalSeconds = Math.max(1, Math.round(durationSec));
-  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
-}
 
 interface VideoSegmentViewProps {
   media: Media;
@@ -123,7 +119,7 @@ export function VideoSegmentView({ media, isVisible }: VideoSegmentViewProps): R
       {!hasStarted && media.durationSec !== null && (
         <View className="absolute bottom-3 right-3 rounded-full bg-black/70 px-2.5 py-1">
           <Text variant="caption" color="onFill">
-            {formatPlayingTime(media.durationSec)}
+            {formatPlaybackTime(media.durationSec)}
           </Text>
         </View>
       )}
