@@ -10,6 +10,8 @@ export const DEV_CONFIG: AppConfig = {
   phraseKey: 'development-phrase-key-0123456789abcdef',
   // Lets a test on this machine choose its client network with X-Forwarded-For.
   trustProxy: ['loopback'],
+  // Seeding and local load tests publish in bulk.
+  publishLimitPerHour: 1_000_000_000,
   longPollTimeoutMs: LIMITS.longPollTimeoutSec * 1000,
 };
 

@@ -54,6 +54,7 @@ function describeSuccessResponses({ isDownload, response, status }: RouteContrac
     return {
       200: { description: 'The file', content },
       206: { description: 'The requested range', content },
+      412: { description: 'A precondition header does not match' },
       416: { description: 'The range is outside the file' },
     };
   }

@@ -33,6 +33,7 @@ try {
     config: {
       jwtKey: environment.JWT_KEY,
       phraseKey: environment.PHRASE_KEY,
+      publishLimitPerHour: environment.PUBLISH_LIMIT_PER_HOUR,
       trustProxy: environment.TRUST_PROXY,
       longPollTimeoutMs: LIMITS.longPollTimeoutSec * 1000,
     },

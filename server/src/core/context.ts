@@ -14,6 +14,7 @@ export interface AppConfig {
   /** Express's `trust proxy`: a hop count, or the addresses and subnets of the proxies. */
   trustProxy: number | string[];
   longPollTimeoutMs: number;
+  publishLimitPerHour: number;
 }
 
 /** Everything that a service may use. Entry points and tests choose the implementations. */

@@ -47,6 +47,8 @@ export const environmentSchema = databaseEnvironmentSchema
     PORT: portSchema,
     TRUST_PROXY: trustProxySchema.default(0),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+    // The default equals the sustained rate of failed lookups.
+    PUBLISH_LIMIT_PER_HOUR: z.coerce.number().pipe(z.int32().min(1)).default(600),
     JWT_KEY: keySchema,
     PHRASE_KEY: keySchema,
     MEDIA_DIRECTORY: requiredSchema,

@@ -39,6 +39,7 @@ export const LIMITS = {
   bodyMaxBytes: 16 * KIB,
   // 30 full tables of Chinese text are 3.6 MB when every character is a \u escape.
   segmentsBodyMaxBytes: 4 * MIB,
+  bodyTimeoutSec: 120,
   pageSize: 20,
   longPollTimeoutSec: 25,
   cleanupIntervalSec: 300,

@@ -43,9 +43,15 @@ export function createRequestParser(contract: RouteContract): RequestParser {
 
   return async (request, response) => {
     if (contract.body) {
-      await readJsonBody(request, response).catch((error: unknown) => {
+      // The server has no request timeout, for the sake of uploads.
+      const timer = setTimeout(() => request.destroy(), LIMITS.bodyTimeoutSec * 1000);
+      try {
+        await readJsonBody(request, response);
+      } catch (error) {
         throw translateBodyError(error, maxBytes);
-      });
+      } finally {
+        clearTimeout(timer);
+      }
     }
     return {
       params: parseRequestPart(request, 'params', contract.params),

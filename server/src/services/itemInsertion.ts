@@ -5,8 +5,13 @@ import { definePreparedQuery } from '../db/preparedQuery.js';
 import { items, type ItemRow } from '../models/items.js';
 import { isItemLive } from './itemRecords.js';
 import { admitPhraseAttempt, type PhraseAttempt } from './phraseLimit.js';
+import { admitPublish, countPublish, type PublishAttempt } from './publishLimit.js';
 
 export type NewItemRow = ItemRow & { phraseHash: Buffer };
+export type InsertAttempt = PhraseAttempt & PublishAttempt;
+
+// CASE fixes the order in which the two functions take their locks.
+const isAdmitted = sql`case when ${admitPublish} then ${admitPhraseAttempt(sql`false`)} = 0 end`;
 
 // A cooldown refuses a free phrase too, or a refusal would reveal that a phrase is taken.
 const getInsertQuery = definePreparedQuery('insert_item', (executor) => {
@@ -15,24 +20,25 @@ const getInsertQuery = definePreparedQuery('insert_item', (executor) => {
   );
   return executor
     .insert(items)
-    .select(sql`select ${sql.join(values, sql`, `)} where ${admitPhraseAttempt(sql`false`)} = 0`)
-    .onConflictDoNothing({ target: items.phraseHash });
+    .select(sql`select ${sql.join(values, sql`, `)} where ${isAdmitted}`)
+    .onConflictDoNothing({ target: items.phraseHash })
+    .returning({ counted: countPublish });
 });
 
 async function tryInsertItem(
   executor: Executor,
   row: NewItemRow,
-  attempt: PhraseAttempt,
+  attempt: InsertAttempt,
 ): Promise<boolean> {
-  const { rowCount } = await getInsertQuery(executor).execute({ ...row, ...attempt });
-  return rowCount === 1;
+  const insertedRows = await getInsertQuery(executor).execute({ ...row, ...attempt });
+  return insertedRows.length === 1;
 }
 
-/** Returns false when a live item has the phrase, or the client is in a cooldown. */
+/** Returns false when a live item has the phrase, a limit is reached, or the account has ended. */
 export async function insertItem(
   executor: Executor,
   row: NewItemRow,
-  attempt: PhraseAttempt,
+  attempt: InsertAttempt,
 ): Promise<boolean> {
   if (await tryInsertItem(executor, row, attempt)) return true;
   // An expired or removed item keeps its phrase until cleanup or until somebody needs it.

@@ -12,17 +12,14 @@ import { items } from '../models/items.js';
 import { listings } from '../models/listings.js';
 import type { Item, PublishItemRequest } from '../schemas/items.js';
 import { attachMedia, lockAttachments } from './attachments.js';
-import { insertItem, type NewItemRow } from './itemInsertion.js';
+import { insertItem, type InsertAttempt, type NewItemRow } from './itemInsertion.js';
 import { findItemRecord, toItem } from './itemRecords.js';
 import { calculateInitialExpiry } from './lifetime.js';
-import {
-  countPhraseFailure,
-  describePhraseAttempt,
-  type PhraseAttempt,
-  type PhraseClient,
-} from './phraseLimit.js';
+import { countPhraseFailure, describePhraseAttempt, type PhraseClient } from './phraseLimit.js';
 import { getPhraseHint, hashPhrase, normalizePhrase, validatePhrase } from './phrases.js';
+import { assertBelowPublishLimit, describePublishAttempt } from './publishLimit.js';
 import { buildSegments, fetchYoutubeTitles, listMediaIds } from './segments.js';
+import { lockActiveUser } from './users.js';
 
 interface PublishInput {
   user: Pick<AuthenticatedUser, 'id' | 'displayName' | 'avatarUrl'>;
@@ -34,7 +31,7 @@ interface PublishInput {
 interface Publication extends PublishInput {
   phraseHash: Buffer;
   phraseHint: string;
-  attempt: PhraseAttempt;
+  attempt: InsertAttempt;
 }
 
 function buildRowWithoutSegments(publication: Publication): Omit<NewItemRow, 'segments'> {
@@ -72,6 +69,8 @@ async function createItem(context: AppContext, publication: Publication): Promis
   const youtubeTitles = await fetchYoutubeTitles(context.youtubeClient, request.segments);
 
   async function writeRows(executor: Executor): Promise<NewItemRow> {
+    // Account deletion locks the user before their media, so the same order avoids a deadlock.
+    if (attachments.mediaIds.length > 0) await lockActiveUser(executor, user.id);
     const mediaRows = await lockAttachments(executor, attachments);
     const row = {
       ...columns,
@@ -116,17 +115,28 @@ async function findReplayedItem(
   return record && toItem(record, { includesToken: true });
 }
 
+/** A refused insert looks the same for every cause. Throws for each cause but a taken phrase. */
+async function checkPhraseClash(executor: Executor, attempt: InsertAttempt): Promise<void> {
+  await lockActiveUser(executor, attempt.ownerId);
+  await assertBelowPublishLimit(executor, attempt);
+  await countPhraseFailure(executor, attempt);
+}
+
 export async function publishItem(context: AppContext, input: PublishInput): Promise<Item> {
   const phrase = normalizePhrase(input.request.phrase);
   validatePhrase(phrase);
   if (input.request.kind === 'board' && input.request.listing) {
     throw new AppError('board_not_listable', 'body.listing: only a Post can be listed');
   }
+  const now = context.clock.now();
   const publication = {
     ...input,
     phraseHash: hashPhrase(context.config.phraseKey, phrase),
     phraseHint: getPhraseHint(phrase),
-    attempt: describePhraseAttempt(input.client, context.clock.now()),
+    attempt: {
+      ...describePhraseAttempt(input.client, now),
+      ...describePublishAttempt(context.config, input.user.id, now),
+    },
   };
 
   try {
@@ -136,7 +146,7 @@ export async function publishItem(context: AppContext, input: PublishInput): Pro
     // A retry is always refused: its phrase is taken, its media attached, or its expiry too near.
     const replayedItem = await findReplayedItem(context, publication);
     if (replayedItem) return replayedItem;
-    if (error.code === 'phrase_taken') await countPhraseFailure(context.db, publication.attempt);
+    if (error.code === 'phrase_taken') await checkPhraseClash(context.db, publication.attempt);
     throw error;
   }
 }

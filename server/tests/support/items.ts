@@ -1,5 +1,7 @@
 import request from 'supertest';
 
+import { sendInParallel } from './requests.js';
+
 type Target = { url: string };
 type Caller = { token: string };
 
@@ -59,9 +61,7 @@ export async function countStatuses(
   count: number,
   sendRequest: (index: number) => PromiseLike<{ status: number }>,
 ) {
-  const responses = await Promise.all(
-    Array.from({ length: count }, (_, index) => sendRequest(index)),
-  );
+  const responses = await sendInParallel(count, sendRequest);
   const counts: Record<number, number> = {};
   for (const { status } of responses) counts[status] = (counts[status] ?? 0) + 1;
   return counts;
