@@ -128,9 +128,8 @@ export async function prepareRequest(server, operationId, { ownerRole = 'user' }
 export function sendRequest(server, operationId, parts, { user, itemToken }) {
   const { method, path } = OPERATIONS[operationId];
   const url = path.replace(/\{(\w+)\}/g, (_match, name) => encodeURIComponent(parts.params[name]));
-  const httpRequest = request(server.url)
-    [method](url)
-    .query(parts.query ?? {});
+  const httpRequest = request(server.url)[method](url);
+  if (parts.query) httpRequest.query(parts.query);
   if (user) httpRequest.auth(user.token, { type: 'bearer' });
   if (itemToken) httpRequest.set('X-Item-Token', itemToken);
 
