@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { AppContext } from '../core/context.js';
 import { items } from '../models/items.js';
@@ -21,6 +21,8 @@ export async function listPendingListings(
   const rows = await context.db
     .select({
       ...itemRecordColumns,
+      // For a multi-row query PostgreSQL would answer the usual subquery by hashing every listing.
+      isListed: sql<boolean>`false`,
       hasVoted: hasUserVoted(adminId),
       listing: listingColumns,
       requestedAt: listings.requestedAt,

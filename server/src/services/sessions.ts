@@ -40,7 +40,7 @@ const getSessionUserQuery = definePreparedQuery('find_session_user', (executor) 
 
 /** Returns the session's token. */
 export async function createSession(
-  context: AppContext,
+  context: Pick<AppContext, 'db' | 'clock' | 'config'>,
   user: Pick<UserRow, 'id' | 'role'>,
   executor: Executor = context.db,
 ): Promise<string> {

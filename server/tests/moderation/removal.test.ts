@@ -120,6 +120,26 @@ test("suspension deletes the user's comments and no others", async () => {
   expect(response.body.items).toMatchObject([{ text: 'By someone else' }]);
 });
 
+test('a publish that is under way does not escape a suspension', async () => {
+  const youtubeClient = { fetchTitle: async () => (await suspendUser(server, user), null) };
+  const server = await createTestServer({ youtubeClient });
+  const user = await insertUser(server);
+  const phrase = 'blue river seven';
+
+  await createClient(server, user)
+    .post('/items')
+    .send({
+      kind: 'post',
+      title: 'Spam',
+      phrase,
+      lifetimeHours: 4,
+      segments: [{ type: 'youtube', youtubeId: 'aaaaaaaaaaa' }],
+    })
+    .expect(401);
+
+  expect((await createClient(server).post('/lookup').send({ phrase })).status).toBe(404);
+});
+
 test('an admin cannot be suspended', async () => {
   const server = await createTestServer();
   const otherAdmin = await insertUser(server, { role: 'admin' });

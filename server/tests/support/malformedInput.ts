@@ -26,6 +26,7 @@ const HEADER_VALUES = {
   'X-Item-Token': ['', 'é'.repeat(32)],
   'X-Forwarded-For': ['', ',', '::', 'fe80::1%eth0', '999.1.1.1', 'a'.repeat(4000)],
   Range: ['bytes=0-0', 'bytes=-', 'bytes=9999999-', 'bytes=0-1,3-4', 'lines=1'],
+  'If-Match': ['"other"'],
 };
 
 const stringArbitrary = fc.oneof(
