@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { OFFLINE_EXPO_ENVIRONMENT } from './dev/scripts/expoEnvironment';
+import { EXPO_ENVIRONMENT } from './dev/scripts/expoEnvironment';
 import {
   API_PORT,
   API_URL,
@@ -27,7 +27,7 @@ const previewServer = {
   // E2E_SKIP_EXPORT reuses the last export, for runs in which only tests have changed.
   command: process.env.E2E_SKIP_EXPORT ? serveCommand : `${exportCommand} && ${serveCommand}`,
   cwd: `${__dirname}/dev`,
-  env: OFFLINE_EXPO_ENVIRONMENT,
+  env: EXPO_ENVIRONMENT,
   url: PREVIEW_URL,
   timeout: 900_000,
 };

@@ -15,10 +15,12 @@ jest.mock('expo-network', () => require('./mocks/expoNetwork'));
 jest.mock('expo-video', () => require('./mocks/expoVideo'));
 
 jest.mock('expo-crypto', () => {
-  const { randomBytes, randomUUID, webcrypto } = require('node:crypto');
+  const { createHash, randomUUID, webcrypto } = require('node:crypto');
   return {
+    ...jest.requireActual('expo-crypto'),
     randomUUID,
-    getRandomBytes: (byteCount: number) => new Uint8Array(randomBytes(byteCount)),
+    digestStringAsync: async (algorithm, text, { encoding }) =>
+      createHash(algorithm.replace('-', '')).update(text).digest(encoding),
     getRandomValues: jest.fn((array) => webcrypto.getRandomValues(array)),
   };
 });

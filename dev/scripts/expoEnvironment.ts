@@ -1,6 +1,7 @@
-/** Expo then needs no internet: no account lookup, telemetry, mDNS or DevTools download. */
-export const OFFLINE_EXPO_ENVIRONMENT = {
+/** Lets Expo start without internet. */
+export const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
-  EXPO_UNSTABLE_HEADLESS: '1',
+  // Headless mode skips the DevTools download and mDNS, but also hides the QR code.
+  EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
 };

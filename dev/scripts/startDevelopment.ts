@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 
-import { OFFLINE_EXPO_ENVIRONMENT } from './expoEnvironment';
+import { EXPO_ENVIRONMENT } from './expoEnvironment';
 
 const DEV_DIRECTORY = path.join(__dirname, '..');
 const SERVER_DIRECTORY = path.join(DEV_DIRECTORY, '../server');
@@ -49,11 +49,11 @@ async function startDevelopment(): Promise<void> {
   if (isStopping) return;
 
   console.log(`App: http://localhost:${expoPort} (the first load takes up to a minute)`);
-  console.log('Phone: scan the QR code below with Expo Go, on the same network\n');
+  if (process.stdout.isTTY) console.log('Phone: scan the QR code with Expo Go, on this network\n');
   const expoArgs = ['start', '--port', expoPort, ...process.argv.slice(2)];
   startNodeProcess([require.resolve('expo/bin/cli'), ...expoArgs], {
     cwd: DEV_DIRECTORY,
-    env: { ...process.env, ...OFFLINE_EXPO_ENVIRONMENT, EXPO_PUBLIC_API_PORT: apiPort },
+    env: { ...process.env, ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_PORT: apiPort },
     stdio: 'inherit',
   });
 }
