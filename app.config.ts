@@ -2,17 +2,31 @@
 import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidStyles } from 'expo/config-plugins';
 
 import { version } from './package.json';
 import { COLORS } from './src/constants/tokens';
 import { PERMISSION_TEXTS } from './src/i18n/permissionTexts';
 import { parseBuildEnvironment } from './src/platform/buildEnvironment';
 
+/** Android's date and time dialogs and text selection handles are otherwise teal. */
+function withAndroidAccentColor(appConfig: ExpoConfig): ExpoConfig {
+  return withAndroidStyles(appConfig, (config) => {
+    config.modResults = AndroidConfig.Styles.assignStylesValue(config.modResults, {
+      add: true,
+      parent: AndroidConfig.Styles.getAppThemeGroup(),
+      name: 'colorAccent',
+      value: '@color/colorPrimary',
+    });
+    return config;
+  });
+}
+
 // A function, because Expo first loads this module before it sets NODE_ENV and reads .env.
 export default function createAppConfig(): ExpoConfig {
   const { applicationId, buildNumber, settings } = parseBuildEnvironment(process.env);
 
-  return {
+  return withAndroidAccentColor({
     name: 'Sayso',
     slug: 'sayso',
     version,
@@ -68,25 +82,9 @@ export default function createAppConfig(): ExpoConfig {
           dark: { backgroundColor: COLORS.dark.background },
         },
       ],
-      [
-        '@react-native-community/datetimepicker',
-        {
-          android: {
-            datePicker: {
-              colorAccent: { light: COLORS.light.accentFill, dark: COLORS.dark.accent },
-            },
-            timePicker: {
-              numbersSelectorColor: {
-                light: COLORS.light.accentFill,
-                dark: COLORS.dark.accentFill,
-              },
-            },
-          },
-        },
-      ],
       // Uploads source maps during a native build, which fails without a Sentry account.
       ...(settings.sentryDsn ? ['@sentry/react-native/expo'] : []),
     ],
     extra: settings,
-  };
+  });
 }
