@@ -19,6 +19,7 @@ import { preferencesSlice } from './preferencesSlice';
 import { recentPhrasesSlice } from './recentPhrasesSlice';
 import { segmentFormsSlice } from './segmentFormsSlice';
 import { sessionSlice } from './sessionSlice';
+import { unsentTextsSlice } from './unsentTextsSlice';
 import { uploadedMediaSlice } from './uploadedMediaSlice';
 import { uploadsSlice } from './uploadsSlice';
 
@@ -36,7 +37,12 @@ const PERSISTED_SLICES = [
   uploadedMediaSlice,
 ] as const;
 
-const rootReducer = combineSlices(...PERSISTED_SLICES, sessionSlice, uploadsSlice);
+const rootReducer = combineSlices(
+  ...PERSISTED_SLICES,
+  sessionSlice,
+  unsentTextsSlice,
+  uploadsSlice,
+);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, undefined, UnknownAction>;
