@@ -5,6 +5,7 @@ import { expect, test } from 'vitest';
 import { createHeic } from '../fixtures/heic.js';
 import {
   CAMERA_MODEL,
+  createAnimatedPng,
   createAnimation,
   createCameraPhoto,
   createCanvas,
@@ -81,6 +82,13 @@ test.each([
 
   const metadata = await sharp(await downloadFile(response.body[urlField])).metadata();
   expect(metadata).toMatchObject({ pages: 3, width: 64, height: 48 });
+});
+
+test('keeps only the image and animation chunks of an animated PNG', async () => {
+  const { downloadFile } = await uploadToNewServer(await createAnimatedPng());
+
+  const chunkTypes = (await downloadFile()).toString('latin1').match(/acTL|fcTL|IDAT|eXIf|iCCP/g);
+  expect(chunkTypes).toEqual(['acTL', 'fcTL', 'IDAT']);
 });
 
 test('converts a CMYK photo to sRGB', async () => {

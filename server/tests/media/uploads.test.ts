@@ -8,7 +8,12 @@ import { renderVideo } from '../../dev/seed/renderVideo.js';
 import { media } from '../../src/models/media.js';
 import { createPdf, padFile } from '../fixtures/documents.js';
 import { createHeic } from '../fixtures/heic.js';
-import { createCanvas, createJpeg, createPixelBomb } from '../fixtures/images.js';
+import {
+  createAnimatedPng,
+  createCanvas,
+  createJpeg,
+  createPixelBomb,
+} from '../fixtures/images.js';
 import { createVideo } from '../fixtures/videos.js';
 import { insertUser } from '../support/factories.js';
 import { listStoredFiles, startUpload, uploadFile, uploadToNewServer } from '../support/media.js';
@@ -87,6 +92,7 @@ test.each([
     'corrupt_file',
     async () => truncateFile(await createJpeg({ width: 900 })),
   ],
+  ['a truncated APNG', 422, 'corrupt_file', async () => truncateFile(await createAnimatedPng())],
   ['a truncated HEIC', 422, 'corrupt_file', () => truncateFile(createHeic())],
   [
     'a truncated MP4',

@@ -4,6 +4,7 @@ import { rgbaToThumbHash } from 'thumbhash';
 import { AppError } from '../../core/errors.js';
 import { LIMITS } from '../../core/limits.js';
 import type { MediaFilePaths, ProcessedMedia } from '../../core/mediaProcessor.js';
+import { readAnimatedPng } from './animatedPngs.js';
 import type { WorkerPool } from './workerPool.js';
 
 const FULL_LONG_EDGE = 2560;
@@ -23,6 +24,13 @@ interface SourceImage {
   width: number;
   height: number;
   needsWebp: boolean;
+}
+
+interface FullImage {
+  content: Buffer;
+  mime: string;
+  width: number;
+  height: number;
 }
 
 /** Every sharp failure is about the input, since this module writes files itself. */
@@ -87,12 +95,8 @@ async function calculateThumbhash(image: Buffer): Promise<string> {
   return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64');
 }
 
-/** Re-encodes the pixels alone, upright and in sRGB, so no metadata of the upload survives. */
-export async function processPhoto(
-  paths: MediaFilePaths,
-  workerPool: WorkerPool,
-): Promise<ProcessedMedia> {
-  const source = await openImage(paths.upload, { animated: true }, workerPool);
+/** Encodes the pixels alone, upright and in sRGB, so no metadata of the upload survives. */
+async function encodeFullImage(source: SourceImage): Promise<FullImage> {
   const scale = calculateFullScale(source);
   const width = Math.max(1, Math.round(source.width * scale));
   const height = Math.max(1, Math.round(source.height * scale));
@@ -101,19 +105,31 @@ export async function processPhoto(
   const encoder = source.needsWebp
     ? resized.webp({ quality: 85, effort: 2 })
     : resized.removeAlpha().jpeg({ quality: 85 });
-  const fullImage = await encoder.toBuffer().catch(throwCorruptFile);
-  const preview = await encodePreview(fullImage);
+  const content = await encoder.toBuffer().catch(throwCorruptFile);
+  return { content, mime: source.needsWebp ? 'image/webp' : 'image/jpeg', width, height };
+}
 
-  await writeFile(paths.full, fullImage);
+async function copyAnimatedPng(filePath: string): Promise<FullImage> {
+  const content = await readAnimatedPng(filePath);
+  const { width, height } = await sharp(content).metadata().catch(throwCorruptFile);
+  return { content, mime: 'image/png', width, height };
+}
+
+export async function processPhoto(
+  paths: MediaFilePaths,
+  mime: string,
+  workerPool: WorkerPool,
+): Promise<ProcessedMedia> {
+  const source = await openImage(paths.upload, { animated: true }, workerPool);
+  const { content, ...description } = await (mime === 'image/apng'
+    ? copyAnimatedPng(paths.upload)
+    : encodeFullImage(source));
+  const preview = await encodePreview(content).catch(throwCorruptFile);
+
+  await writeFile(paths.full, content);
   await writeFile(paths.preview, preview);
-  return {
-    kind: 'photo',
-    mime: source.needsWebp ? 'image/webp' : 'image/jpeg',
-    bytes: fullImage.length,
-    width,
-    height,
-    thumbhash: await calculateThumbhash(preview),
-  };
+  const thumbhash = await calculateThumbhash(preview);
+  return { ...description, kind: 'photo', bytes: content.length, thumbhash };
 }
 
 export async function processAvatar(

@@ -63,7 +63,7 @@ export function createMediaProcessor(
       const { kind, mime } = await validateUpload(paths.upload, ['photo', 'video', 'pdf']);
       switch (kind) {
         case 'photo':
-          return limitConcurrency(() => processPhoto(paths, workerPool));
+          return limitConcurrency(() => processPhoto(paths, mime, workerPool));
         case 'video':
           return workerPool.remuxVideo({ paths, isWebm: mime === 'video/webm' });
         case 'pdf':
