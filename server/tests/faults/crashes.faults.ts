@@ -5,13 +5,12 @@ import { expect, test } from 'vitest';
 import { items } from '../../src/models/items.js';
 import { media } from '../../src/models/media.js';
 import { createPdf } from '../fixtures/documents.js';
+import { lookUpPhrase, publishItem, replaceSegments } from '../support/items.js';
 import { listStoredFiles, startUpload, uploadFile } from '../support/media.js';
 import {
-  editBoard,
   getOutcome,
   isPdfServed,
-  lookUpPhrase,
-  publishItem,
+  PHRASE,
   publishWithPdf,
   sendRequest,
   uploadPdfSegment,
@@ -28,12 +27,14 @@ async function expectNoMedia(deployment) {
 test('every acknowledged write survives a kill', async () => {
   const { deployment, instance, user } = await startDeployment();
   const { body: board } = await publishItem(instance, user, { kind: 'board' });
-  await editBoard(instance, user, board, [await uploadPdfSegment(instance, user)]).expect(200);
+  await replaceSegments(instance, user, board, [await uploadPdfSegment(instance, user)]).expect(
+    200,
+  );
 
   await instance.stopProcess('SIGKILL');
 
   const restarted = await deployment.startInstanceAndCleanUp();
-  expect(await isPdfServed(restarted, (await lookUpPhrase(restarted)).body)).toBe(true);
+  expect(await isPdfServed(restarted, (await lookUpPhrase(restarted, PHRASE)).body)).toBe(true);
 });
 
 test('cleanup deletes the partial file of an upload that a kill interrupted', async () => {
@@ -87,12 +88,12 @@ test.each(['update on items', 'update on media'])(
     const board = await publishWithPdf(instance, user, { kind: 'board' });
     const segments = [await uploadPdfSegment(instance, user)];
     const breakpoint = await setBreakpoint(deployment, event);
-    void getOutcome(editBoard(instance, user, board, segments));
+    void getOutcome(replaceSegments(instance, user, board, segments));
 
     await breakpoint.killInstance(instance);
 
     const restarted = await deployment.startInstanceAndCleanUp();
-    expect((await lookUpPhrase(restarted)).body).toEqual(board);
+    expect((await lookUpPhrase(restarted, PHRASE)).body).toEqual(board);
     expect(await isPdfServed(restarted, board)).toBe(true);
     expect(await findStorageMismatches(deployment)).toEqual([]);
   },
@@ -107,7 +108,7 @@ test('an account deletion killed before its commit deletes nothing', async () =>
   await breakpoint.killInstance(instance);
 
   const restarted = await deployment.startInstanceAndCleanUp();
-  expect(await isPdfServed(restarted, (await lookUpPhrase(restarted)).body)).toBe(true);
+  expect(await isPdfServed(restarted, (await lookUpPhrase(restarted, PHRASE)).body)).toBe(true);
 });
 
 test.each(['update of state on media', 'delete on media'])(

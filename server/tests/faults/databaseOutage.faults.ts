@@ -6,14 +6,13 @@ import { expect, test } from 'vitest';
 import { items } from '../../src/models/items.js';
 import { createPdf } from '../fixtures/documents.js';
 import { insertUser } from '../support/factories.js';
+import { lookUpPhrase, publishItem, replaceSegments } from '../support/items.js';
 import { startUpload, uploadFile } from '../support/media.js';
 import { countOutcomes } from '../support/requests.js';
 import {
-  editBoard,
   getOutcome,
   isPdfServed,
-  lookUpPhrase,
-  publishItem,
+  PHRASE,
   publishWithPdf,
   sendRequest,
   uploadPdfSegment,
@@ -44,7 +43,7 @@ test('every kind of request answers 503 during an outage', async () => {
     request(instance.url).get('/discover?lang=en'),
     request(instance.url).get(board.segments[0].media.url),
     request(instance.url).post('/auth/login').send({ email: user.email, password: 'any password' }),
-    lookUpPhrase(instance),
+    lookUpPhrase(instance, PHRASE),
     publishItem(instance, user),
     uploadFile(instance, user, createPdf()),
     sendRequest(instance, user, 'get', '/me'),
@@ -86,14 +85,14 @@ test('live updates resume after an outage', async () => {
   const { database, instance, user } = await startProxiedDeployment();
   const { body: board } = await publishItem(instance, user, { kind: 'board' });
   database.cutConnections();
-  await lookUpPhrase(instance).expect(503);
+  await lookUpPhrase(instance, PHRASE).expect(503);
   database.restoreConnections();
   await waitForRecovery(instance);
   const route = `/items/${board.id}/changes?version=1&expiresAt=${board.expiresAt}`;
   const change = sendRequest(instance, user, 'get', route).then(({ body }) => body);
-  await lookUpPhrase(instance).expect(200);
+  await lookUpPhrase(instance, PHRASE).expect(200);
 
-  await editBoard(instance, user, board, [{ type: 'text', text: 'Edited' }]).expect(200);
+  await replaceSegments(instance, user, board, [{ type: 'text', text: 'Edited' }]).expect(200);
 
   expect((await change).version).toBe(2);
 });

@@ -5,16 +5,10 @@ import { createHeic } from '../fixtures/heic.js';
 import { createPdf } from '../fixtures/documents.js';
 import { createVideo } from '../fixtures/videos.js';
 import { insertUser } from '../support/factories.js';
+import { lookUpPhrase, publishItem, replaceSegments } from '../support/items.js';
 import { listStoredFiles, startUpload, uploadFile } from '../support/media.js';
 import { countOutcomes, sendInParallel } from '../support/requests.js';
-import {
-  editBoard,
-  isPdfServed,
-  lookUpPhrase,
-  publishItem,
-  publishWithPdf,
-  sendRequest,
-} from './support/api.js';
+import { isPdfServed, PHRASE, publishWithPdf, sendRequest } from './support/api.js';
 import {
   createDeployment,
   createTemporaryDirectory,
@@ -35,7 +29,7 @@ test('two instances that start together on an empty database share items and fil
   const { first, second, user } = await startTwoInstances();
   await publishWithPdf(first, user);
 
-  const { body: item } = await lookUpPhrase(second);
+  const { body: item } = await lookUpPhrase(second, PHRASE);
 
   expect(await isPdfServed(second, item)).toBe(true);
 });
@@ -64,9 +58,9 @@ test('a Board edit on one instance reaches a viewer on the other', async () => {
   const { body: board } = await publishItem(first, user, { kind: 'board' });
   const route = `/items/${board.id}/changes?version=1&expiresAt=${board.expiresAt}`;
   const change = sendRequest(second, user, 'get', route).then(({ body }) => body);
-  await lookUpPhrase(second).expect(200);
+  await lookUpPhrase(second, PHRASE).expect(200);
 
-  await editBoard(first, user, board, [{ type: 'text', text: 'Edited' }]).expect(200);
+  await replaceSegments(first, user, board, [{ type: 'text', text: 'Edited' }]).expect(200);
 
   expect(await change).toMatchObject({ version: 2, segments: [{ text: 'Edited' }] });
 });

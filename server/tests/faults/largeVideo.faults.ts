@@ -1,12 +1,13 @@
 import { existsSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
 
 import { expect, test } from 'vitest';
 
 import { createVideo } from '../fixtures/videos.js';
+import { lookUpPhrase, publishItem } from '../support/items.js';
 import { listStoredFiles, uploadFile } from '../support/media.js';
-import { getOutcome, lookUpPhrase, publishItem } from './support/api.js';
+import { getOutcome, PHRASE } from './support/api.js';
 import { startDeployment } from './support/deployment.js';
+import { readPeakResidentMib } from './support/instance.js';
 
 const VIDEO_MAX_BYTES = 200 * 1024 * 1024;
 
@@ -23,10 +24,6 @@ function padVideo(bytes: number) {
   return Buffer.concat([video, freeBox]);
 }
 
-async function readPeakResidentMib(pid: number) {
-  return Number(/VmHWM:\s+(\d+)/.exec(await readFile(`/proc/${pid}/status`, 'utf8'))[1]) / 1024;
-}
-
 test.runIf(existsSync('/proc/self/status'))(
   'a video of exactly 200 MiB uploads in under 250 MiB of memory while lookups answer',
   async () => {
@@ -37,7 +34,7 @@ test.runIf(existsSync('/proc/self/status'))(
     void getOutcome(uploadFile(instance, user, padVideo(VIDEO_MAX_BYTES))).then(
       (status) => (uploadStatus = status),
     );
-    while (!uploadStatus) await lookUpPhrase(instance).expect(200);
+    while (!uploadStatus) await lookUpPhrase(instance, PHRASE).expect(200);
 
     expect(uploadStatus).toBe(201);
     expect(await readPeakResidentMib(instance.pid)).toBeLessThan(250);

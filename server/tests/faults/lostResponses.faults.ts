@@ -4,16 +4,8 @@ import { expect, test } from 'vitest';
 
 import { comments } from '../../src/models/comments.js';
 import { items } from '../../src/models/items.js';
-import {
-  editBoard,
-  extendBoard,
-  getOutcome,
-  isPdfServed,
-  lookUpPhrase,
-  publishItem,
-  sendRequest,
-  uploadPdfSegment,
-} from './support/api.js';
+import { extendBoard, lookUpPhrase, publishItem, replaceSegments } from '../support/items.js';
+import { getOutcome, isPdfServed, PHRASE, sendRequest, uploadPdfSegment } from './support/api.js';
 import { startDeployment } from './support/deployment.js';
 import { startFaultProxy } from './support/faultProxy.js';
 
@@ -43,10 +35,10 @@ test('a retried Board edit is applied once', async () => {
   const { body: board } = await publishItem(instance, user, { kind: 'board' });
 
   await retryAfterLostResponse(instance, (target) =>
-    editBoard(target, user, board, [{ type: 'text', text: 'Edited' }]),
+    replaceSegments(target, user, board, [{ type: 'text', text: 'Edited' }]),
   );
 
-  expect((await lookUpPhrase(instance)).body).toMatchObject({
+  expect((await lookUpPhrase(instance, PHRASE)).body).toMatchObject({
     version: 2,
     segments: [{ text: 'Edited' }],
   });
@@ -58,7 +50,7 @@ test('a retried extension is applied once', async () => {
 
   await retryAfterLostResponse(instance, (target) => extendBoard(target, user, board));
 
-  const { expiresAt } = (await lookUpPhrase(instance)).body;
+  const { expiresAt } = (await lookUpPhrase(instance, PHRASE)).body;
   expect((Date.parse(expiresAt) - Date.parse(board.expiresAt)) / 3_600_000).toBe(24);
 });
 

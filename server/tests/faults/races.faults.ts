@@ -6,18 +6,10 @@ import { media } from '../../src/models/media.js';
 import { createPdf } from '../fixtures/documents.js';
 import { createJpeg } from '../fixtures/images.js';
 import { insertBoard, insertUser } from '../support/factories.js';
+import { extendBoard, lookUpPhrase, publishItem } from '../support/items.js';
 import { insertMediaRows, listStoredFiles, startUpload, uploadFile } from '../support/media.js';
 import { countOutcomes, sendInParallel } from '../support/requests.js';
-import {
-  extendBoard,
-  getOutcome,
-  isPdfServed,
-  lookUpPhrase,
-  PHRASE,
-  publishItem,
-  sendRequest,
-  uploadPdfSegment,
-} from './support/api.js';
+import { getOutcome, isPdfServed, PHRASE, sendRequest, uploadPdfSegment } from './support/api.js';
 import { setBreakpoint } from './support/breakpoint.js';
 import { backdateUploads, startDeployment } from './support/deployment.js';
 
@@ -33,7 +25,9 @@ test('one of 20 publishes of a phrase on two instances wins', async () => {
   );
 
   expect(countOutcomes(responses)).toEqual({ 201: 1, phrase_taken: 19 });
-  expect((await lookUpPhrase(instance)).body.id).toBe(responses.find(({ ok }) => ok).body.id);
+  expect((await lookUpPhrase(instance, PHRASE)).body.id).toBe(
+    responses.find(({ ok }) => ok).body.id,
+  );
 });
 
 test('cleanup keeps an old upload that a publish is attaching', async () => {
@@ -81,7 +75,7 @@ test('an extension in progress at the expiry keeps its Board from cleanup and it
   await breakpoint.resumeRequests();
 
   expect([await extension, await rivalPublish]).toEqual([200, 409]);
-  expect((await lookUpPhrase(instance)).body.id).toBe(board.id);
+  expect((await lookUpPhrase(instance, PHRASE)).body.id).toBe(board.id);
 });
 
 test('an upload whose account is deleted on another instance fails and keeps nothing', async () => {

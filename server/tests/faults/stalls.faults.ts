@@ -4,8 +4,8 @@ import request from 'supertest';
 import { expect, test } from 'vitest';
 
 import { createPdf } from '../fixtures/documents.js';
+import { publishItem } from '../support/items.js';
 import { listStoredFiles, startUpload } from '../support/media.js';
-import { publishItem } from './support/api.js';
 import { startDeployment } from './support/deployment.js';
 
 test('a stalled YouTube does not block a publish', async () => {

@@ -1,42 +1,14 @@
 import request from 'supertest';
 
 import { createPdf } from '../../fixtures/documents.js';
+import { publishItem } from '../../support/items.js';
 import { uploadFile } from '../../support/media.js';
 
+/** The phrase that `publishItem` uses by default. */
 export const PHRASE = 'blue river seven';
-export const TEXT_SEGMENT = { type: 'text', text: 'Hello' };
 
 export function sendRequest({ url }, user, method: string, route: string, body?: object) {
   return request(url)[method](route).auth(user.token, { type: 'bearer' }).send(body);
-}
-
-export function publishItem(instance, user, overrides = {}) {
-  const item = {
-    kind: 'post',
-    title: 'Trip notes',
-    phrase: PHRASE,
-    lifetimeHours: 24,
-    segments: [TEXT_SEGMENT],
-  };
-  return sendRequest(instance, user, 'post', '/items', { ...item, ...overrides });
-}
-
-export function editBoard(instance, user, board, segments: object[]) {
-  return sendRequest(instance, user, 'patch', `/items/${board.id}/segments`, {
-    expectedVersion: board.version,
-    segments,
-  });
-}
-
-export function extendBoard(instance, user, board) {
-  return sendRequest(instance, user, 'post', `/items/${board.id}/extend`, {
-    hours: 24,
-    expectedExpiresAt: board.expiresAt,
-  });
-}
-
-export function lookUpPhrase({ url }, phrase = PHRASE) {
-  return request(url).post('/lookup').send({ phrase });
 }
 
 export async function uploadPdfSegment(instance, user) {

@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
@@ -9,6 +10,11 @@ const MAIN_PATH = path.resolve(import.meta.dirname, '../../../dist/main.js');
 
 export function waitUntil<Result>(getResult: () => Result | Promise<Result>) {
   return vi.waitUntil(getResult, { timeout: 60_000, interval: 25 });
+}
+
+/** Linux only. */
+export async function readPeakResidentMib(pid: number) {
+  return Number(/VmHWM:\s+(\d+)/.exec(await readFile(`/proc/${pid}/status`, 'utf8'))[1]) / 1024;
 }
 
 /** Runs the production build until the test ends. */
