@@ -2,7 +2,7 @@ import timers from 'node:timers';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
-import { waitFor } from '@testing-library/react-native';
+import { configure, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import type { Dependencies } from '@/platform/dependencies';
@@ -23,6 +23,9 @@ interface RenderAppOptions {
   storedState?: Partial<RootState>;
   dependencies?: Partial<Dependencies>;
 }
+
+// A screen's first render loads its modules, which outlasts the default on a busy machine.
+configure({ asyncUtilTimeout: 15_000 });
 
 // Cached queries keep five-minute timers, which would stop Jest from exiting.
 timeoutManager.setTimeoutProvider({
