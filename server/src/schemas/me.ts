@@ -5,7 +5,11 @@ import { LIMITS } from '../core/limits.js';
 import { createTextSchema, languageSchema, timestampSchema, uuidSchema } from './common.js';
 import { defineContract } from './contract.js';
 
-export const displayNameSchema = createTextSchema({ maxLength: LIMITS.displayNameMaxLength });
+const VISIBLE_CHARACTER = /[^\p{White_Space}\p{Control}\p{Default_Ignorable_Code_Point}]/u;
+
+export const displayNameSchema = createTextSchema({
+  maxLength: LIMITS.displayNameMaxLength,
+}).refine((name) => VISIBLE_CHARACTER.test(name), 'must have a visible character');
 
 export const userSchema = z
   .object({

@@ -85,6 +85,7 @@ test.each([
   ['password', 'x'.repeat(7)],
   ['password', 'x'.repeat(129)],
   ['displayName', '  '],
+  ['displayName', '\u200b\u3164'],
   ['displayName', 'x'.repeat(41)],
 ])('refuses the %s %j and names the field', async (field, value) => {
   const server = await createTestServer();
