@@ -1,0 +1,29 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { buildAuthor } from './factories';
+import { createFakeServer } from './fakeServer/createFakeServer';
+
+/** A fake server with one account, and a function that inserts that account's items. */
+export function createOwnerServer() {
+  const server = createFakeServer();
+  const user = server.insertUser();
+  const insertOwnItem = (overrides = {}) =>
+    server.insertItem({ author: buildAuthor(user), ...overrides });
+
+  return { server, user, insertOwnItem };
+}
+
+/** The stored state of the phone that published `records`. */
+export function buildPublisherState(...records) {
+  const entries = records.map(({ item: { id, author, kind, title, expiresAt }, phrase }) => [
+    id,
+    { id, ownerId: author.id, kind, title, expiresAt, status: 'live', phrase, phraseHint: null },
+  ]);
+  return { ownedItems: Object.fromEntries(entries) };
+}
+
+/** Presses the last match, because an open sheet renders after the screen that it covers. */
+export async function pressButton(name: string | RegExp) {
+  const buttons = await screen.findAllByRole('button', { name });
+  await userEvent.press(buttons.at(-1));
+}
