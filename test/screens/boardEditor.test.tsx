@@ -8,6 +8,9 @@ import { renderApp } from '../renderApp';
 
 const FAILURE_TITLE = 'Your changes are safe on this phone';
 
+let clockSpy;
+afterEach(() => clockSpy?.mockRestore());
+
 async function renderBoardEditor(overrides = {}) {
   const { server, user, insertOwnItem } = createOwnerServer();
   const segments = ['Welcome', 'Parking'].map(buildTextSegment);
@@ -16,7 +19,12 @@ async function renderBoardEditor(overrides = {}) {
   const view = await renderApp({ server, user, url });
   await screen.findByText('All changes saved');
 
-  return { ...view, record, url, listSavedTexts: () => record.item.segments.map(({ text }) => text) };
+  return {
+    ...view,
+    record,
+    url,
+    listSavedTexts: () => record.item.segments.map(({ text }) => text),
+  };
 }
 
 async function submitText(text) {
@@ -31,7 +39,11 @@ async function editText(currentText, text) {
 
 function editOnOtherPhone(record, index, text) {
   const { version, segments } = record.item;
-  record.item = { ...record.item, version: version + 1, segments: segments.with(index, { ...segments[index], text }) };
+  record.item = {
+    ...record.item,
+    version: version + 1,
+    segments: segments.with(index, { ...segments[index], text }),
+  };
 }
 
 /** The server applies the next request, and its response never arrives. */
@@ -42,6 +54,12 @@ function dropNextResponse({ handlers }, operationId) {
     handleRequest(request);
     throw new Error('Network Error');
   };
+}
+
+function advanceClock(minutes) {
+  clockSpy = jest
+    .spyOn(Date, 'now')
+    .mockImplementation(() => new Date().getTime() + minutes * 60_000);
 }
 
 function waitForStoredEditCount(editCount) {
@@ -56,7 +74,9 @@ async function storeOfflineEdit() {
   const view = await renderBoardEditor();
   view.server.setOffline(true);
   await editText('Welcome', 'Hello');
-  await waitFor(async () => expect(await AsyncStorage.getItem('sayso:boardEdits')).toContain('Hello'));
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem('sayso:boardEdits')).toContain('Hello'),
+  );
   view.unmount();
   return view;
 }
@@ -174,14 +194,9 @@ describe('when another phone has saved first', () => {
     const { server, record, listSavedTexts } = await renderBoardEditor();
     await pressButton('Edit Text: Welcome');
     editOnOtherPhone(record, 0, 'Come in');
-    const refreshBoard = () => [false, true].forEach((isOnline) => act(() => setIsOnline(isOnline)));
-    await waitFor(
-      () => {
-        refreshBoard();
-        expect(server.getRequests('getItem').length).toBeGreaterThan(1);
-      },
-      { timeout: 10_000 },
-    );
+    advanceClock(1);
+    for (const isOnline of [false, true]) act(() => setIsOnline(isOnline));
+    await waitFor(() => expect(server.getRequests('getItem')).toHaveLength(2));
 
     await submitText('Hello');
     await pressButton('Apply my changes');
@@ -229,7 +244,9 @@ describe('Extend', () => {
 });
 
 test('offers to delete the Board in place of its last segment', async () => {
-  const { server, getPathname } = await renderBoardEditor({ segments: [buildTextSegment('Welcome')] });
+  const { server, getPathname } = await renderBoardEditor({
+    segments: [buildTextSegment('Welcome')],
+  });
 
   await pressButton('Delete Text, part 1');
   await screen.findByText(/^A Board needs at least one part/);
@@ -240,7 +257,11 @@ test('offers to delete the Board in place of its last segment', async () => {
 });
 
 test('closes the editor of a Board that expires', async () => {
-  await renderBoardEditor({ expiresAt: getTimestampInHours(3 / 3600) });
+  await renderBoardEditor({ expiresAt: getTimestampInHours(0.25) });
 
-  expect(await screen.findByText('Nothing found or expired.', {}, { timeout: 20_000 })).toBeOnTheScreen();
+  advanceClock(20);
+
+  expect(
+    await screen.findByText('Nothing found or expired.', {}, { timeout: 5000 }),
+  ).toBeOnTheScreen();
 });

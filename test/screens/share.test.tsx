@@ -5,7 +5,12 @@ import QRCode from 'react-native-qrcode-svg';
 import { buildPublisherState, createOwnerServer, pressButton } from '../ownerSetup';
 import { renderApp } from '../renderApp';
 
-async function renderShareScreen({ phrase = 'amber river maple', isPublisher = true, query = '', isOffline = false } = {}) {
+async function renderShareScreen({
+  phrase = 'amber river maple',
+  isPublisher = true,
+  query = '',
+  isOffline = false,
+} = {}) {
   const { server, user, insertOwnItem } = createOwnerServer();
   const record = insertOwnItem({ phrase });
   server.setOffline(isOffline);
@@ -68,7 +73,12 @@ test('stops offering the phrase of an item that is gone', async () => {
   const record = insertOwnItem();
   server.state.items.length = 0;
 
-  await renderApp({ server, user, url: `/items/${record.item.id}/share`, storedState: buildPublisherState(record) });
+  await renderApp({
+    server,
+    user,
+    url: `/items/${record.item.id}/share`,
+    storedState: buildPublisherState(record),
+  });
 
   expect(await screen.findByText('Nothing found or expired.')).toBeOnTheScreen();
 });

@@ -17,14 +17,23 @@ test('stores an edit in the format that later releases must read', () => {
   const segments = [{ id: 'a', type: 'text', text: 'Welcome' }];
 
   expect(editingState).toEqual({
-    board: { ownerId: 'ann', segments, base: { version: 3, segments }, remote: null, sentSegments: null },
+    board: {
+      ownerId: 'ann',
+      segments,
+      base: { version: 3, segments },
+      remote: null,
+      sentSegments: null,
+    },
   });
 });
 
 test.each([
   ['its account is deleted', sessionEnded({ userId: 'ann', reason: 'account_deleted' })],
   ['its Board is deleted', itemDeleted('board')],
-  ['a moderator removes its Board', ownedItemsListed({ ownerId: 'ann', items: [{ id: 'board', status: 'removed' }] })],
+  [
+    'a moderator removes its Board',
+    ownedItemsListed({ ownerId: 'ann', items: [{ id: 'board', status: 'removed' }] }),
+  ],
 ])('drops an edit when %s', (_event, action) => {
   expect(boardEditsSlice.reducer(editingState, action)).toEqual({});
 });

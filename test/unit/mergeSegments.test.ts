@@ -35,7 +35,11 @@ test.each([
 ])('%s', (_title, base, local, remote, expectedTexts) => {
   const [baseSegments, localSegments, remoteSegments] = [base, local, remote].map(parseSegments);
 
-  const segments = mergeVersions({ base: baseSegments, local: localSegments, remote: remoteSegments });
+  const segments = mergeVersions({
+    base: baseSegments,
+    local: localSegments,
+    remote: remoteSegments,
+  });
 
   expect(listTexts(segments).join(' ')).toBe(expectedTexts);
 });
@@ -65,13 +69,19 @@ describe('for any two edits of one Board', () => {
   }
 
   function checkProperty(predicate) {
-    const property = fc.property(createEditArbitrary('local'), createEditArbitrary('remote'), predicate);
+    const property = fc.property(
+      createEditArbitrary('local'),
+      createEditArbitrary('remote'),
+      predicate,
+    );
     fc.assert(property, PROPERTY_OPTIONS);
   }
 
   test('everything that either phone wrote is kept', () => {
     checkProperty((local, remote) => {
-      const writtenTexts = listTexts([...local, ...remote].filter((segment) => !base.includes(segment)));
+      const writtenTexts = listTexts(
+        [...local, ...remote].filter((segment) => !base.includes(segment)),
+      );
 
       const segments = mergeVersions({ base, local, remote });
 
@@ -81,7 +91,9 @@ describe('for any two edits of one Board', () => {
 
   test('an original segment stays exactly when neither phone touched it', () => {
     checkProperty((local, remote) => {
-      const untouched = base.filter((segment) => local.includes(segment) && remote.includes(segment));
+      const untouched = base.filter(
+        (segment) => local.includes(segment) && remote.includes(segment),
+      );
       fc.pre(untouched.length > 0);
 
       const segments = mergeVersions({ base, local, remote });

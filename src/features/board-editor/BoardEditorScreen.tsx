@@ -11,6 +11,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { SignInRequiredScreen } from '@/components/SignInRequiredScreen';
 import { useItemQuery } from '@/services/useItems';
+import { useRefetchOnExpiry } from '@/services/useRefetchOnExpiry';
 import { useRefetchOnFocus } from '@/services/useRefetchOnFocus';
 import { useAppSelector, useCurrentUser } from '@/store/hooks';
 import { selectOwnedItemRecord } from '@/store/selectKnownPhrase';
@@ -42,7 +43,8 @@ function OwnerScreen({ itemId, userId }: { itemId: string; userId: string }): Re
   const { t } = useTranslation();
   const { data: item, error, refetch } = useItemQuery(itemId);
   const record = useAppSelector((state) => selectOwnedItemRecord(state, itemId));
-  const isGone = hasErrorCode(error, 'not_found');
+  const expiredCount = useRefetchOnExpiry(item && [item], refetch);
+  const isGone = expiredCount > 0 || hasErrorCode(error, 'not_found');
   const isEditable = !isGone && (!item || (item.kind === 'board' && item.author.id === userId));
   const board = isEditable ? item : undefined;
   const { segments, changeSegments } = useBoardSegments(itemId, board);

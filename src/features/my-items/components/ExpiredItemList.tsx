@@ -16,12 +16,12 @@ import { useRefreshControl } from '@/components/useRefreshControl';
 import { KIND_APPEARANCE } from '@/constants/icons';
 import { formatDateTime } from '@/i18n/formatTime';
 import { useOwnedItemsQuery } from '@/services/useOwnedItems';
+import { useRefetchOnExpiry } from '@/services/useRefetchOnExpiry';
 import { useRefetchOnFocus } from '@/services/useRefetchOnFocus';
 import { useAppSelector } from '@/store/hooks';
 import { selectOwnedItemRecords, type OwnedItemRecord } from '@/store/ownedItemsSlice';
 import { getServerTime } from '@/utils/serverClock';
 
-import { useRefetchOnExpiry } from '../useRefetchOnExpiry';
 import { ItemListSkeleton } from './ItemListSkeleton';
 
 function ExpiredItemCard({ record }: { record: OwnedItemRecord }): ReactElement {
@@ -54,7 +54,7 @@ export function ExpiredItemList({ ownerId }: { ownerId: string }): ReactElement 
     )
     .sort((first, second) => Date.parse(second.expiresAt) - Date.parse(first.expiresAt));
   useRefetchOnFocus(refetch);
-  useRefetchOnExpiry(query);
+  useRefetchOnExpiry(query.data, query.refetch);
 
   function renderPlaceholder(): ReactElement {
     if (isPending) return <ItemListSkeleton />;

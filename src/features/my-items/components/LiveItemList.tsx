@@ -7,10 +7,10 @@ import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import type { OwnedItem } from '@/services/generated/schema';
 import { useOwnedItemsQuery } from '@/services/useOwnedItems';
+import { useRefetchOnExpiry } from '@/services/useRefetchOnExpiry';
 import { useRefetchOnFocus } from '@/services/useRefetchOnFocus';
 import { getRemainingMs } from '@/utils/serverClock';
 
-import { useRefetchOnExpiry } from '../useRefetchOnExpiry';
 import { ItemActions } from './ItemActions';
 import { ItemListSkeleton } from './ItemListSkeleton';
 import { LiveItemCard } from './LiveItemCard';
@@ -24,7 +24,7 @@ export function LiveItemList({ ownerId }: { ownerId: string }): ReactElement {
   const query = useOwnedItemsQuery(ownerId);
   const [selectedItem, setSelectedItem] = useState<OwnedItem | null>(null);
   useRefetchOnFocus(query.refetch);
-  useRefetchOnExpiry(query);
+  useRefetchOnExpiry(query.data, query.refetch);
 
   const emptyState = (
     <EmptyState icon="layers" title={t('myItems.emptyTitle')} message={t('myItems.emptyMessage')}>

@@ -7,13 +7,12 @@ import { RequestErrorState } from '@/components/RequestErrorState';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { useItemQuery } from '@/services/useItems';
+import { useRefetchOnExpiry } from '@/services/useRefetchOnExpiry';
 import { useAppSelector, useCurrentUser } from '@/store/hooks';
 import { selectRecentPhrase } from '@/store/recentPhrasesSlice';
 import { selectKnownPhrase, selectOwnedItemRecord } from '@/store/selectKnownPhrase';
 import { navigateBack } from '@/utils/navigation';
 import { hasErrorCode } from '@/utils/requestError';
-import { getRemainingMs } from '@/utils/serverClock';
-import { useClockValue } from '@/utils/useClockValue';
 
 import { PhraseForm } from './PhraseForm';
 import { PhraseSharing } from './PhraseSharing';
@@ -32,8 +31,8 @@ export function ShareContent({ itemId, isJustPublished }: ShareContentProps): Re
   const phrase = useAppSelector((state) => selectKnownPhrase(state, itemId));
   // The phone's own records let a phrase be shared while offline.
   const item = record ?? data ?? recentEntry;
-  const isExpired = useClockValue(() => !!item && getRemainingMs(item.expiresAt) === 0);
-  const isGone = isExpired || hasErrorCode(error, 'not_found');
+  const expiredCount = useRefetchOnExpiry(item && [item], refetch);
+  const isGone = expiredCount > 0 || hasErrorCode(error, 'not_found');
 
   if (item && !isGone && phrase) {
     return <PhraseSharing item={item} phrase={phrase} isJustPublished={isJustPublished} />;

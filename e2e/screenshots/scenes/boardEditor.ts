@@ -1,0 +1,125 @@
+import { abortRequests, expect, stallRequests, startSignedIn } from '../../fixtures';
+import { publishHouseGuide, publishOldBoard, startInBoardEditor } from '../../fixtures/boards';
+import { defineScenes, type SceneContext } from '../defineScenes';
+
+const SAVE_PATH = /\/segments$/;
+const ITEM_PATH = /^\/items\/[^/]+$/;
+
+async function openEditor({ page, api }: SceneContext, publishBoard = publishHouseGuide) {
+  const host = await api.createVerifiedUser();
+  const board = await publishBoard(api, host);
+  await startInBoardEditor(page, host, board);
+  return { host, board };
+}
+
+async function pressButton({ page }: SceneContext, name: string | RegExp) {
+  await page.getByRole('button', { name }).last().click();
+}
+
+async function editText(context: SceneContext) {
+  await pressButton(context, /The key is in the lockbox/);
+  await context.page
+    .getByLabel(context.t('segmentEditor.text.label'))
+    .fill('The key is under the mat.');
+  await pressButton(context, context.t('common.done'));
+}
+
+async function causeConflict(context: SceneContext) {
+  const { host, board } = await openEditor(context);
+  const [text, table] = board.segments;
+  await context.api.send('PATCH', `/items/${board.id}/segments`, {
+    user: host,
+    data: { expectedVersion: 1, segments: [{ ...text, text: 'Ring Mara for the key.' }, table] },
+  });
+  await editText(context);
+  await expect(context.page.getByText(context.t('boardEditor.conflict.title'))).toBeVisible();
+}
+
+async function openMissingBoard({ page, api }: SceneContext) {
+  await startSignedIn(page, await api.createVerifiedUser(), `/items/${crypto.randomUUID()}/edit`);
+}
+
+defineScenes('boardEditor', [
+  { name: 'Saved', isMainScreen: true, reachState: (context) => openEditor(context) },
+  {
+    name: 'Saving',
+    async reachState(context) {
+      await stallRequests(context.page, SAVE_PATH);
+      await openEditor(context);
+      await editText(context);
+    },
+  },
+  {
+    name: 'Save failed',
+    isMainScreen: true,
+    async reachState(context) {
+      await abortRequests(context.page, SAVE_PATH);
+      await openEditor(context);
+      await editText(context);
+      await expect(context.page.getByText(context.t('boardEditor.failedTitle'))).toBeVisible();
+    },
+  },
+  { name: 'Conflict', isMainScreen: true, reachState: causeConflict },
+  {
+    name: 'Both versions kept',
+    async reachState(context) {
+      await causeConflict(context);
+      await pressButton(context, context.t('boardEditor.conflict.apply'));
+    },
+  },
+  {
+    name: 'Discard changes',
+    async reachState(context) {
+      await causeConflict(context);
+      await pressButton(context, context.t('boardEditor.conflict.discard'));
+    },
+  },
+  {
+    name: 'Extend',
+    isMainScreen: true,
+    async reachState(context) {
+      await openEditor(context, publishOldBoard);
+      await pressButton(context, context.t('boardEditor.extend.action'));
+    },
+  },
+  {
+    name: 'At the 30-day limit',
+    async reachState(context) {
+      await openEditor(context, publishOldBoard);
+      await pressButton(context, 'Extend');
+      await context.page.getByRole('dialog').getByRole('button', { name: 'Extend' }).click();
+      await expect(context.page.getByText(/^Boards last up to/)).toBeVisible();
+    },
+  },
+  {
+    name: 'Deleting the last segment',
+    async reachState(context) {
+      const segments = [{ type: 'text', text: 'The key is in the lockbox.' }];
+      await openEditor(context, (api, host) => publishHouseGuide(api, host, { segments }));
+      await pressButton(context, 'Delete Text, part 1');
+    },
+  },
+  {
+    name: 'Loading',
+    async reachState(context) {
+      await stallRequests(context.page, ITEM_PATH);
+      await openMissingBoard(context);
+      await expect(context.page.getByRole('progressbar')).toBeVisible();
+    },
+  },
+  {
+    name: 'Offline',
+    async reachState(context) {
+      await abortRequests(context.page, ITEM_PATH);
+      await openMissingBoard(context);
+      await expect(context.page.getByText(context.t('common.offlineTitle'))).toBeVisible();
+    },
+  },
+  {
+    name: 'Gone',
+    async reachState(context) {
+      await openMissingBoard(context);
+      await expect(context.page.getByText(context.t('boardEditor.goneMessage'))).toBeVisible();
+    },
+  },
+]);
