@@ -61,7 +61,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           className={clsx(
-            'min-w-0 flex-1 px-5 py-3.5 font-regular text-[16px] text-foreground',
+            'min-w-0 flex-1 px-5 py-3.5 font-regular text-[16px] text-foreground placeholder:text-muted',
             className ?? 'min-h-[50px]',
           )}
           placeholderTextColor={colors.muted}
