@@ -12,6 +12,8 @@ export const DEV_CONFIG: AppConfig = {
   trustProxy: ['loopback'],
   // Seeding and local load tests publish in bulk.
   publishLimitPerHour: 1_000_000_000,
+  // Every local client shares one address.
+  networkLimitMultiplier: 100,
   longPollTimeoutMs: LIMITS.longPollTimeoutSec * 1000,
 };
 

@@ -34,6 +34,7 @@ try {
       jwtKey: environment.JWT_KEY,
       phraseKey: environment.PHRASE_KEY,
       publishLimitPerHour: environment.PUBLISH_LIMIT_PER_HOUR,
+      networkLimitMultiplier: environment.NETWORK_LIMIT_MULTIPLIER,
       trustProxy: environment.TRUST_PROXY,
       longPollTimeoutMs: LIMITS.longPollTimeoutSec * 1000,
     },

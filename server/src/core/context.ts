@@ -15,6 +15,8 @@ export interface AppConfig {
   trustProxy: number | string[];
   longPollTimeoutMs: number;
   publishLimitPerHour: number;
+  /** Scales the per-network limits of sign-ups, sign-ins, mail and reports; never the phrase limit. */
+  networkLimitMultiplier: number;
 }
 
 /** Everything that a service may use. Entry points and tests choose the implementations. */

@@ -49,6 +49,7 @@ export const environmentSchema = databaseEnvironmentSchema
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     // The default equals the sustained rate of failed lookups.
     PUBLISH_LIMIT_PER_HOUR: z.coerce.number().pipe(z.int32().min(1)).default(600),
+    NETWORK_LIMIT_MULTIPLIER: z.coerce.number().int().min(1).max(1000).default(1),
     JWT_KEY: keySchema,
     PHRASE_KEY: keySchema,
     MEDIA_DIRECTORY: requiredSchema,

@@ -59,7 +59,7 @@ export async function createTestServer({
 
   const options: ContextOptions = {
     databaseUrl: await resetWorkerDatabase(),
-    config: { ...DEV_CONFIG, ...config },
+    config: { ...DEV_CONFIG, networkLimitMultiplier: 1, ...config },
     clock,
     logger: createLogger('info', { write: (line) => logLines.push(line) }),
     mailer,
