@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import type { UploadRequest, UploadResponse } from './dependencies';
 import { deleteDirectory, ensureDirectory } from './directories';
@@ -22,14 +23,22 @@ export async function uploadFile(request: UploadRequest): Promise<UploadResponse
 }
 
 async function postFile(file: File, request: UploadRequest): Promise<UploadResponse> {
-  const { status, body } = await file.upload(request.url, {
-    uploadType: UploadType.MULTIPART,
-    fieldName: 'file',
-    // An iOS background session waits for days while offline instead of reporting the failure.
-    sessionType: 'foreground',
-    headers: request.headers,
-    onProgress: request.onProgress,
-    signal: request.signal,
-  });
-  return { status, body };
+  // An automatic screen lock would suspend the app, and with it the upload.
+  const keepAwakeTag = randomUUID();
+  await activateKeepAwakeAsync(keepAwakeTag);
+  try {
+    const { status, body } = await file.upload(request.url, {
+      uploadType: UploadType.MULTIPART,
+      fieldName: 'file',
+      // An iOS background session waits for days while offline instead of reporting the failure.
+      sessionType: 'foreground',
+      headers: request.headers,
+      onProgress: request.onProgress,
+      signal: request.signal,
+    });
+    return { status, body };
+  } finally {
+    // Android rejects this once the activity is gone, which releases the screen anyway.
+    deactivateKeepAwake(keepAwakeTag).catch(() => {});
+  }
 }

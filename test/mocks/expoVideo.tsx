@@ -11,6 +11,8 @@ class MockVideoPlayer extends EventEmitter {
   play = jest.fn(() => this.setIsPlaying(true));
   pause = jest.fn(() => this.setIsPlaying(false));
   replaceAsync = jest.fn(async (source: unknown) => void (this.source = source));
+  generateThumbnailsAsync = jest.fn(async () => []);
+  release = jest.fn();
 
   /** Call it inside `act`, with `loading`, `readyToPlay` or `error`. */
   setStatus(status: string) {
@@ -24,14 +26,18 @@ class MockVideoPlayer extends EventEmitter {
   }
 }
 
-/** Every player that the current test has created, oldest first. */
+/** Every player that `useVideoPlayer` has created in the current test, oldest first. */
 export const videoPlayers: MockVideoPlayer[] = [];
 
 export const videoViewControls = { enterFullscreen: jest.fn(), exitFullscreen: jest.fn() };
 
+export function createVideoPlayer(source: unknown) {
+  return Object.assign(new MockVideoPlayer(), { source });
+}
+
 export function useVideoPlayer(source: unknown, setUp?: (player: MockVideoPlayer) => void) {
   const [player] = useState(() => {
-    const createdPlayer = Object.assign(new MockVideoPlayer(), { source });
+    const createdPlayer = createVideoPlayer(source);
     setUp?.(createdPlayer);
     videoPlayers.push(createdPlayer);
     return createdPlayer;

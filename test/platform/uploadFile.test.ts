@@ -1,4 +1,5 @@
 import { File, UploadType } from 'expo-file-system';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import { uploadFile } from '@/platform/uploadFile';
 
@@ -55,4 +56,13 @@ test('deletes the renamed copy after a failed upload', async () => {
   await expect(uploadFile(buildRequest({ fileName: 'guide.pdf' }))).rejects.toThrow('offline');
 
   expect(listCacheDirectory('staging')).toEqual([]);
+});
+
+test('keeps the screen on until the upload has ended, also in failure', async () => {
+  nativeUpload.mockRejectedValue(new Error('offline'));
+
+  await expect(uploadFile(buildRequest())).rejects.toThrow('offline');
+
+  const [tag] = jest.mocked(activateKeepAwakeAsync).mock.calls[0];
+  expect(deactivateKeepAwake).toHaveBeenCalledWith(tag);
 });
