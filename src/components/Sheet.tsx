@@ -1,4 +1,8 @@
-import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import {
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
 import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, View } from 'react-native';
@@ -9,6 +13,7 @@ import { SCREEN_PADDING } from '@/constants/tokens';
 
 import { IconButton } from './IconButton';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
+import { useSheetRegistration } from './SheetProvider';
 import { Text } from './Text';
 import { useBottomPadding } from './useBottomPadding';
 
@@ -38,7 +43,9 @@ export function Sheet({
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const paddingBottom = useBottomPadding() + keyboardHeight;
   const modalRef = useRef<BottomSheetModal>(null);
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const isMountedRef = useRef(false);
+  useSheetRegistration();
 
   useLayoutEffect(() => {
     const modal = modalRef.current;
@@ -62,6 +69,11 @@ export function Sheet({
   // The closing animation ends after unmounting, when `onClose` could close the caller's next sheet.
   function handleDismiss(): void {
     if (isMountedRef.current) onClose();
+  }
+
+  // A sheet's field and button come last, and iOS does not scroll to them when the padding grows.
+  function revealFormEnd(): void {
+    if (keyboardHeight > 0) scrollViewRef.current?.scrollToEnd();
   }
 
   const content = (
@@ -113,7 +125,13 @@ export function Sheet({
       {isFullHeight ? (
         content
       ) : (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
+        <BottomSheetScrollView
+          ref={scrollViewRef}
+          keyboardShouldPersistTaps="handled"
+          onContentSizeChange={revealFormEnd}
+        >
+          {content}
+        </BottomSheetScrollView>
       )}
     </BottomSheetModal>
   );

@@ -5,7 +5,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { CharacterCounter } from './CharacterCounter';
 import { InlineMessage } from './InlineMessage';
 import { SectionLabel } from './SectionLabel';
-import { useTheme } from './Theme';
+import { useInputAppearance } from './useInputAppearance';
 
 /** For text that must arrive exactly as typed: phrases, table cells, links and emails. */
 export const VERBATIM_INPUT_PROPS = {
@@ -42,7 +42,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const { colors, scheme } = useTheme();
+  const inputAppearance = useInputAppearance();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderClass = isFocused ? 'border-accent' : 'border-border';
   const counter = characterLimit && (
@@ -64,9 +64,7 @@ export function TextField({
             'min-w-0 flex-1 px-5 py-3.5 font-regular text-[16px] text-foreground placeholder:text-muted',
             className ?? 'min-h-[50px]',
           )}
-          placeholderTextColor={colors.muted}
-          selectionColor={colors.accent}
-          keyboardAppearance={scheme}
+          {...inputAppearance}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           onFocus={(event) => {
             setIsFocused(true);

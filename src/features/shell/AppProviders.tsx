@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
@@ -7,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { ApiUrlContext } from '@/components/ApiUrlContext';
+import { SheetProvider } from '@/components/SheetProvider';
 import { ToastProvider } from '@/components/Toast';
 import { useDependencies } from '@/platform/DependenciesContext';
 import { ApiClientContext } from '@/services/ApiClientContext';
@@ -26,7 +26,7 @@ function InterfaceProviders({ children }: { children: ReactNode }): ReactElement
       <KeyboardProvider>
         <AppearanceProvider preferences={preferences}>
           <ToastProvider>
-            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+            <SheetProvider>{children}</SheetProvider>
           </ToastProvider>
         </AppearanceProvider>
       </KeyboardProvider>

@@ -9,6 +9,7 @@ export const shell = defineMessages({
       myItems: 'My items',
       profile: 'Profile',
     },
+    tabHint: 'Tab {{position}} of {{total}}',
     notFoundTitle: 'There’s nothing here',
     notFoundMessage:
       'This link doesn’t lead anywhere in Sayso. If you have a phrase, type it on the Open tab.',
@@ -18,6 +19,7 @@ export const shell = defineMessages({
   },
   zh: {
     tabs: { open: '打开', discover: '发现', create: '创建', myItems: '我的内容', profile: '我' },
+    tabHint: '标签页，第 {{position}} 个，共 {{total}} 个',
     notFoundTitle: '这里什么也没有',
     notFoundMessage: '这个链接在 Sayso 中不存在。如果你有口令，请在“打开”页输入。',
     crashTitle: '出了点问题',

@@ -52,7 +52,7 @@ export function TabBar({ state, navigation, bottomOffset }: TabBarProps): ReactE
         className="absolute left-4 right-4 flex-row rounded-full border border-border bg-card px-2"
         style={{ bottom: bottomOffset, height: TAB_BAR_HEIGHT, boxShadow: '0 6px 24px #1A0E1B33' }}
       >
-        {TABS.map(({ routeName, labelKey, icon }) => {
+        {TABS.map(({ routeName, labelKey, icon }, index) => {
           const label = t(`shell.tabs.${labelKey}`);
           const isActive = routeName === activeRouteName;
           const color = isActive ? 'accent' : 'muted';
@@ -62,6 +62,8 @@ export function TabBar({ state, navigation, bottomOffset }: TabBarProps): ReactE
               key={routeName}
               role="tab"
               aria-label={label}
+              // iOS has no trait for the tab role, so VoiceOver would not name it.
+              accessibilityHint={t('shell.tabHint', { position: index + 1, total: TABS.length })}
               aria-selected={isActive}
               onPress={() => selectTab(routeName)}
               className="flex-1 items-center justify-center gap-0.5 active:opacity-60"
