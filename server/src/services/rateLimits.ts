@@ -5,7 +5,7 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import type { AppContext } from '../core/context.js';
 import { AppError } from '../core/errors.js';
 import { computeKeyedHash } from '../core/keyedHash.js';
-import { RATE_LIMIT_RULES } from '../core/rateLimitRules.js';
+import { RATE_LIMIT_RULES, type RateLimitRule } from '../core/rateLimitRules.js';
 import type { Executor } from '../db/database.js';
 import { rateLimits } from '../models/rateLimits.js';
 
@@ -19,11 +19,27 @@ function getCounterKey(context: AppContext, { rule, subject }: RateLimitCounter)
   return `${rule}:${computeKeyedHash(context.config, rule, subject)}`;
 }
 
-function createRateLimitError({ rule }: RateLimitCounter, windowEndsAt: Date, now: Date): AppError {
-  const { maxCount, windowSec } = RATE_LIMIT_RULES[rule];
-  return new AppError('rate_limited', `${rule}: at most ${maxCount} in ${windowSec} seconds`, {
-    retryAfterSec: differenceInSeconds(windowEndsAt, now, { roundingMethod: 'ceil' }),
-  });
+function getRule({ config }: AppContext, counter: RateLimitCounter): RateLimitRule {
+  const { maxCount, windowSec, isScaled }: RateLimitRule = RATE_LIMIT_RULES[counter.rule];
+  return { maxCount: isScaled ? maxCount * config.networkLimitMultiplier : maxCount, windowSec };
+}
+
+function createRateLimitError(
+  context: AppContext,
+  counter: RateLimitCounter,
+  windowEndsAt: Date | undefined,
+): AppError {
+  const { maxCount, windowSec } = getRule(context, counter);
+  const now = context.clock.now();
+  // The window can end between the refusal and this call.
+  const remainingSec = differenceInSeconds(windowEndsAt ?? now, now, { roundingMethod: 'ceil' });
+  return new AppError(
+    'rate_limited',
+    `${counter.rule}: at most ${maxCount} in ${windowSec} seconds`,
+    {
+      retryAfterSec: Math.max(1, remainingSec),
+    },
+  );
 }
 
 /** Counts one event on each counter in order, and throws at the first that exceeds its limit. */
@@ -37,7 +53,7 @@ export async function consumeRateLimits(
   const isWindowOpen = sql`(${rateLimits.windowEndsAt} > ${now} and ${rateLimits.count} > 0)`;
 
   for (const counter of counters) {
-    const { maxCount, windowSec } = RATE_LIMIT_RULES[counter.rule];
+    const { maxCount, windowSec } = getRule(context, counter);
     const windowEndsAt = addSeconds(now, windowSec);
     const [row] = await executor
       .insert(rateLimits)
@@ -54,7 +70,7 @@ export async function consumeRateLimits(
       .returning({ key: rateLimits.key });
     if (!row) {
       const openWindow = await findOpenWindow(context, counter, executor);
-      throw createRateLimitError(counter, openWindow?.windowEndsAt ?? addSeconds(now, 1), now);
+      throw createRateLimitError(context, counter, openWindow?.windowEndsAt);
     }
   }
 }
@@ -65,11 +81,10 @@ export async function checkRateLimits(
   counters: RateLimitCounter[],
   executor: Executor = context.db,
 ): Promise<void> {
-  const now = context.clock.now();
   for (const counter of counters) {
     const openWindow = await findOpenWindow(context, counter, executor);
-    if (openWindow && openWindow.count >= RATE_LIMIT_RULES[counter.rule].maxCount) {
-      throw createRateLimitError(counter, openWindow.windowEndsAt, now);
+    if (openWindow && openWindow.count >= getRule(context, counter).maxCount) {
+      throw createRateLimitError(context, counter, openWindow.windowEndsAt);
     }
   }
 }
