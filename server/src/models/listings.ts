@@ -1,7 +1,8 @@
 import { sql } from 'drizzle-orm';
-import { index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, json, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { CATEGORIES, LISTING_STATES } from '../core/enums.js';
+import type { Media } from '../schemas/media.js';
 import { timestamptz } from './columns.js';
 import { items } from './items.js';
 import { languageEnum, users } from './users.js';
@@ -20,6 +21,9 @@ export const listings = pgTable(
     language: languageEnum().notNull(),
     state: listingStateEnum().notNull().default('pending'),
     note: text(),
+    /** With `cover`, what the Discover card shows of the Post. Set at review. */
+    excerpt: text(),
+    cover: json().$type<Media>(),
     reviewerId: uuid().references(() => users.id, { onDelete: 'set null' }),
     requestedAt: timestamptz().notNull(),
     reviewedAt: timestamptz(),

@@ -14,6 +14,7 @@ import type { Listing } from '../schemas/listings.js';
 import { createItemNotFoundError, findItemSummary, type ItemSummary } from './itemAccess.js';
 import { lockItem, lockUserWithItems } from './itemLocks.js';
 import { isItemLive } from './itemRecords.js';
+import { buildListingCard } from './listingCards.js';
 import { endUserSessions } from './sessions.js';
 import { lockUser, updateUser } from './users.js';
 
@@ -58,9 +59,10 @@ export function reviewListing(
   { state, note }: ReviewListingRequest,
 ): Promise<Listing> {
   return decideOnItem(context, itemId, async (transaction) => {
+    const card = await buildListingCard(transaction, itemId);
     const [listing] = await transaction
       .update(listings)
-      .set({ state, note: note || null, reviewerId, reviewedAt: context.clock.now() })
+      .set({ ...card, state, note: note || null, reviewerId, reviewedAt: context.clock.now() })
       .where(and(eq(listings.itemId, itemId), eq(listings.state, 'pending')))
       .returning(listingColumns);
     if (!listing) throw createAlreadyReviewedError();

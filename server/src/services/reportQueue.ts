@@ -1,4 +1,4 @@
-import { and, count, desc, eq, inArray, isNotNull, not, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, isNotNull, not, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import type { AppContext } from '../core/context.js';
@@ -80,13 +80,14 @@ async function listReportedComments(
 /** An item's oldest open report stands for its group, so later reports do not move the group. */
 function isOldestOpenReport(executor: Executor): SQL {
   const siblings = alias(reports, 'siblings');
-  const oldestId = executor
-    .select({ id: siblings.id })
+  // With the comparison outside the subquery, PostgreSQL expects few matches and sorts every report.
+  const isOldest = executor
+    .select({ isOldest: sql`${eq(siblings.id, reports.id)}` })
     .from(siblings)
     .where(and(eq(siblings.itemId, reports.itemId), not(siblings.resolved)))
     .orderBy(siblings.createdAt, siblings.id)
     .limit(1);
-  return eq(reports.id, oldestId);
+  return sql`${isOldest}`;
 }
 
 export async function listReportGroups(

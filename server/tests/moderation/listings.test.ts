@@ -23,7 +23,7 @@ test('an approved Post appears on Discover under its category and language', asy
   await reviewListing(await createAdminClient(server), post, { state: 'approved' }).expect(200);
 
   const response = await createClient(server).get('/discover?category=food&lang=zh');
-  expect(response.body.items).toMatchObject([{ id: post.id }]);
+  expect(response.body.items).toMatchObject([{ id: post.id, excerpt: 'Hello' }]);
 });
 
 test('refuses to list a Board', async () => {

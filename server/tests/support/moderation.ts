@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { comments } from '../../src/models/comments.js';
 import { reports } from '../../src/models/reports.js';
+import { buildListingCard } from '../../src/services/listingCards.js';
 import { insertListing, insertPost, insertUser } from './factories.js';
 import { createClient } from './requests.js';
 
@@ -17,7 +18,8 @@ export async function createRecipientClient(server, item, userOverrides = {}) {
 
 export async function insertListedPost(server, postOverrides = {}, listingOverrides = {}) {
   const { owner, post } = await insertPost(server, postOverrides);
-  await insertListing(server, post.id, { state: 'approved', ...listingOverrides });
+  const card = await buildListingCard(server.db, post.id);
+  await insertListing(server, post.id, { ...card, state: 'approved', ...listingOverrides });
   return { owner, post };
 }
 
