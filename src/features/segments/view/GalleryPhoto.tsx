@@ -7,7 +7,8 @@ import { useResolveUrl } from '@/components/ApiUrlContext';
 import { PhotoPreview } from '@/components/PhotoPreview';
 import type { Media } from '@/services/generated/schema';
 
-import { getAspectRatio, PHOTO_BACKING_COLOR } from './mediaLayout';
+import { getAspectRatio } from './getAspectRatio';
+import { PhotoBackdrop } from './PhotoBackdrop';
 
 interface GalleryPhotoProps {
   media: Media;
@@ -23,8 +24,9 @@ export function GalleryPhoto({ media, isActive, onError }: GalleryPhotoProps): R
   const [isLoaded, setIsLoaded] = useState(false);
 
   return (
-    <View style={[size, { backgroundColor: PHOTO_BACKING_COLOR }]}>
-      {!isLoaded && <PhotoPreview media={media} transition={0} />}
+    <View style={size}>
+      <PhotoBackdrop media={media} />
+      {!isLoaded && <PhotoPreview media={media} placeholder={null} transition={0} />}
       {(isActive || isLoaded) && (
         <Image
           testID="full-photo"

@@ -14,7 +14,7 @@ import { ThemeProvider } from '@/components/Theme';
 import type { Media } from '@/services/generated/schema';
 
 import { GalleryPhoto } from './GalleryPhoto';
-import { getAspectRatio } from './mediaLayout';
+import { getAspectRatio } from './getAspectRatio';
 
 const CLOSE_PULL_DISTANCE = 100;
 const DEFAULT_MAX_SCALE = 4;

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
 import { PhotoPreview } from '@/components/PhotoPreview';
-import { useTheme } from '@/components/Theme';
 import type { Media } from '@/services/generated/schema';
 
+import { getAspectRatio } from './getAspectRatio';
 import { MediaFailure } from './MediaFailure';
-import { getAspectRatio, PHOTO_BACKING_COLOR } from './mediaLayout';
+import { PhotoBackdrop } from './PhotoBackdrop';
 
 // A scrolling screenshot keeps the full width, so that its text stays legible.
 const MIN_ASPECT_RATIO = 1 / 20;
@@ -32,12 +32,11 @@ export function PhotoSegmentView({
   onPress,
 }: PhotoSegmentViewProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const [status, setStatus] = useState<'deferred' | 'loading' | 'loaded' | 'failed'>('deferred');
-  if (status === 'deferred' && canLoad) setStatus('loading');
+  const [status, setStatus] = useState<'deferred' | 'requested' | 'failed'>('deferred');
+  if (status === 'deferred' && canLoad) setStatus('requested');
 
-  function finishLoading(result: 'loaded' | 'failed'): void {
-    setStatus(result);
+  function handleError(): void {
+    setStatus('failed');
     onLoadEnd?.();
   }
 
@@ -46,7 +45,7 @@ export function PhotoSegmentView({
       <MediaFailure
         icon="broken-image"
         message={t('segmentView.photoFailed')}
-        onRetry={() => setStatus('loading')}
+        onRetry={() => setStatus('requested')}
       />
     );
   }
@@ -57,21 +56,23 @@ export function PhotoSegmentView({
       aria-label={label}
       accessibilityHint={t('segmentView.photoHint')}
       onPress={onPress}
-      className="overflow-hidden rounded-card active:opacity-90"
+      className="overflow-hidden rounded-card bg-control active:opacity-90"
       style={{
         aspectRatio: getAspectRatio(media, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO),
         width: media.width && media.width < 2 * SMALL_PHOTO_WIDTH ? SMALL_PHOTO_WIDTH : '100%',
-        backgroundColor: status === 'loaded' ? PHOTO_BACKING_COLOR : colors.control,
       }}
     >
-      <PhotoPreview
-        testID="photo-preview"
-        media={media}
-        {...(status === 'deferred' && { source: null })}
-        contentPosition="top"
-        onLoad={() => finishLoading('loaded')}
-        onError={() => finishLoading('failed')}
-      />
+      <PhotoBackdrop media={media} />
+      {status === 'requested' && (
+        <PhotoPreview
+          testID="photo-preview"
+          media={media}
+          placeholder={null}
+          contentPosition="top"
+          onLoad={onLoadEnd}
+          onError={handleError}
+        />
+      )}
     </Pressable>
   );
 }

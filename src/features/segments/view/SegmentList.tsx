@@ -10,7 +10,8 @@ import { listPhotos, SegmentView } from './SegmentView';
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 0 };
 // Keeps the segment being read in position when a Board edit changes the ones above it.
-const SCROLL_ANCHOR = { minIndexForVisible: 0 };
+// A reader at the very top stays there, and sees a new badge or a new first segment.
+const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 10 };
 
 const styles = StyleSheet.create({ row: { paddingTop: 14 } });
 

@@ -23,7 +23,7 @@ function TableRow({ label, value }: { label: string; value: string }): ReactElem
   if (value === '') {
     return (
       <View className={ROW_CLASSES}>
-        <Text selectable variant="row" color="muted" className="flex-1">
+        <Text selectable variant="row" color="muted" className="min-w-0 flex-1">
           {label}
         </Text>
       </View>
@@ -40,7 +40,7 @@ function TableRow({ label, value }: { label: string; value: string }): ReactElem
       <Text variant="row" color="muted" className="w-[32%]">
         {label}
       </Text>
-      <Text variant="rowStrong" className="flex-1">
+      <Text variant="rowStrong" className="min-w-0 flex-1">
         {value}
       </Text>
       <View className="pt-0.5">

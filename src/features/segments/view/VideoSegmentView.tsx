@@ -9,8 +9,8 @@ import { Text } from '@/components/Text';
 import type { Media } from '@/services/generated/schema';
 import { formatPlaybackTime } from '@/utils/formatPlaybackTime';
 
+import { getAspectRatio } from './getAspectRatio';
 import { MediaFailure } from './MediaFailure';
-import { getAspectRatio } from './mediaLayout';
 import { PlayIndicator } from './PlayIndicator';
 
 // An upright video would otherwise be taller than the screen.

@@ -60,7 +60,7 @@ export function CommentActions(props: CommentActionsProps): ReactElement {
   }
 
   return (
-    <Sheet title={t('interaction.commentBy', { name })} onClose={onClose}>
+    <Sheet title={name} onClose={onClose}>
       <Text variant="row" color="muted" numberOfLines={3}>
         {comment.text}
       </Text>

@@ -74,7 +74,7 @@ export function ItemActions({ item }: { item: Item }): ReactElement {
         onPress={() => setSheetName('menu')}
       />
       {sheetName === 'menu' && (
-        <Sheet title={item.title} onClose={closeSheet}>
+        <Sheet title={t('viewer.moreActions')} onClose={closeSheet}>
           <DividedCard>
             {isOwner && item.kind === 'board' && (
               <ListRow

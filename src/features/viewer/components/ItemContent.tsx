@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -57,6 +58,7 @@ export function ItemContent({ item, refreshError, onRefresh }: ItemContentProps)
           <RequestErrorBanner error={refreshError} onRetry={onRefresh} />
         </View>
       )}
+      <View className={clsx('h-px', isHeaderHidden && 'bg-border')} />
       <SegmentList
         itemId={item.id}
         segments={item.segments}

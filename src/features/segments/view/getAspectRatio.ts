@@ -2,9 +2,6 @@ import type { Media } from '@/services/generated/schema';
 
 const DEFAULT_ASPECT_RATIO = 4 / 3;
 
-/** Shows through transparent pixels, so that dark and light strokes both stay visible. */
-export const PHOTO_BACKING_COLOR = '#E8E3E7';
-
 /** Returns width over height within the bounds. A draft's file can lack its dimensions. */
 export function getAspectRatio({ width, height }: Media, min = 0, max = Infinity): number {
   const aspectRatio = width && height ? width / height : DEFAULT_ASPECT_RATIO;
