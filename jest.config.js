@@ -41,6 +41,6 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
-  // The first render of a test file transpiles and loads every screen.
-  testTimeout: 60_000,
+  // With an empty cache, the first render transpiles every screen and library.
+  testTimeout: 240_000,
 };
