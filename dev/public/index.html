@@ -52,6 +52,15 @@
         font-weight: 700;
       }
     </style>
+    <script>
+      // Focusing a field in a sheet that is sliding in scrolls its clipped host, unlike on a phone.
+      function resetClippedScroll({ target }) {
+        const isClipped =
+          target.tagName === 'DIV' && getComputedStyle(target).overflowY === 'hidden';
+        if (isClipped) target.scrollTop = 0;
+      }
+      document.addEventListener('scroll', resetClippedScroll, { capture: true });
+    </script>
   </head>
   <body>
     <div id="root"></div>
