@@ -179,7 +179,7 @@ defineScenes('segmentEditor', [
     async reachState(context) {
       const draft = await startDraft(context);
       await draft.openForm('table');
-      await draft.pasteRows([['How to find the cabin', SAMPLES.en.text.repeat(3)]]);
+      await draft.pasteRows([['How to find the cabin', `${SAMPLES.en.text} `.repeat(3)]]);
     },
   },
   {

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type ScrollView } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { ActionFooter } from '@/components/ActionFooter';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
 import { NavigationBar } from '@/components/NavigationBar';
 import { Screen } from '@/components/Screen';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { FormBody } from '@/components/FormBody';
 import { Text } from '@/components/Text';
 import { useUploadSummary } from '@/features/segments/uploads/useUploadSummary';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
@@ -42,7 +42,6 @@ function isPhraseError(error: unknown): boolean {
 
 function DraftDetails({ user, draft }: DraftProps): ReactElement {
   const { t } = useTranslation();
-  const scrollViewRef = useRef<ScrollView>(null);
   const [wasUntitled] = useState(draft.title === '');
   const { control, handleSubmit, setError } = useDetailsForm(user.id, draft);
   const mediaIds = useAppSelector(selectMediaIdsByPath);
@@ -53,7 +52,6 @@ function DraftDetails({ user, draft }: DraftProps): ReactElement {
   useEffect(() => {
     if (!error) return;
     playErrorHaptic();
-    scrollViewRef.current?.scrollTo({ y: 0 });
     if (isPhraseError(error)) setError('phrase', { message: getErrorMessage(t, error) });
   }, [error, setError, t]);
 
@@ -64,16 +62,17 @@ function DraftDetails({ user, draft }: DraftProps): ReactElement {
     publish(createPublishRequest(draft, segments));
   }
 
+  const footer = (
+    <ActionFooter note={blocker}>
+      <Button label={t('create.details.publish')} isDisabled={blocker !== ''} isLoading={isPending} onPress={() => void handleSubmit(publishDraft)()} />
+    </ActionFooter>
+  );
+
   return (
     <Screen>
       <NavigationBar title={t(`create.newItem.${draft.kind}`)} />
       <StepIndicator step={3} />
-      <ScreenScrollView
-        ref={scrollViewRef}
-        keyboardDismissMode="on-drag"
-        // An edit made now would not be in the published item.
-        style={{ pointerEvents: isPending ? 'none' : 'auto' }}
-      >
+      <FormBody error={error} isLocked={isPending} footer={footer}>
         <Text role="heading" variant="title">
           {t('create.details.heading')}
         </Text>
@@ -90,15 +89,7 @@ function DraftDetails({ user, draft }: DraftProps): ReactElement {
         <PhraseField control={control} />
         <LifetimeField control={control} />
         <AudienceFields control={control} kind={draft.kind} />
-      </ScreenScrollView>
-      <ActionFooter note={blocker}>
-        <Button
-          label={t('create.details.publish')}
-          isDisabled={blocker !== ''}
-          isLoading={isPending}
-          onPress={() => void handleSubmit(publishDraft)()}
-        />
-      </ActionFooter>
+      </FormBody>
     </Screen>
   );
 }

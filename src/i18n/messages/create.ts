@@ -9,7 +9,7 @@ export const create = defineMessages({
     signedOut: {
       title: 'Share anything with a few words',
       message:
-        'With an account you can bundle text, photos, videos and PDFs behind a phrase. The people you tell don’t need one.',
+        'Put text, photos, videos and PDFs behind a phrase. Only you need an account.',
     },
     kind: {
       heading: 'Post or Board?',
@@ -42,7 +42,7 @@ export const create = defineMessages({
     content: {
       heading: 'Add your content',
       emptyTitle: 'Nothing here yet',
-      emptyMessage: 'Mix up to {{max}} parts, in any order. Pick the first one below.',
+      emptyMessage: 'Mix up to {{max}} parts, in any order.',
       saved: 'Draft saved on this phone',
     },
     preview: { title: 'Preview', badge: 'Not published yet' },
@@ -54,7 +54,7 @@ export const create = defineMessages({
       phraseLabel: 'Key-phrase',
       suggest: 'Suggest',
       phraseHint: 'Anyone who knows these words can open it.',
-      weakPhrase: 'A stranger could guess this. Add a word, or tap Suggest.',
+      weakPhrase: 'A stranger could guess this. Try Suggest.',
       lifetimeLabel: 'Disappears after',
       customTime: 'Pick a time',
       customTimeLabel: 'Date and time it disappears',
@@ -124,7 +124,7 @@ export const create = defineMessages({
     content: {
       heading: '添加内容',
       emptyTitle: '还没有内容',
-      emptyMessage: '最多可自由组合 {{max}} 项，从下面选一项开始吧。',
+      emptyMessage: '最多可自由组合 {{max}} 项内容。',
       saved: '草稿已保存在本机',
     },
     preview: { title: '预览', badge: '尚未发布' },
@@ -136,7 +136,7 @@ export const create = defineMessages({
       phraseLabel: '口令',
       suggest: '换一个',
       phraseHint: '知道口令的人都能打开。',
-      weakPhrase: '这个口令容易被猜到。再加一个词，或点“换一个”。',
+      weakPhrase: '这个口令容易被猜到，建议换一个。',
       lifetimeLabel: '多久后消失',
       customTime: '自选时间',
       customTimeLabel: '消失的日期和时间',

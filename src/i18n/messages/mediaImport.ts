@@ -9,12 +9,12 @@ export const mediaImport = defineMessages({
       photo: {
         title: 'Add photos',
         camera: 'Take a photo',
-        limit: 'Up to {{maxSize}} each. Location data is removed.',
+        limit: 'Up to {{maxSize}} each.\nLocation data is removed.',
       },
       video: {
         title: 'Add videos',
         camera: 'Record a video',
-        limit: 'Up to {{maxMinutes}} minutes and {{maxSize}} each. Location data is removed.',
+        limit: 'Up to {{maxMinutes}} minutes and {{maxSize}} each.\nLocation data is removed.',
       },
     },
     permission: {

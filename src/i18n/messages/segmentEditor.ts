@@ -64,7 +64,7 @@ export const segmentEditor = defineMessages({
       addRow: 'Add row',
       removeRow: 'Remove row {{rowNumber}}',
       rowUsage: '{{rowCount}} of {{max}} rows',
-      pasteHint: 'Paste from a spreadsheet to fill many rows at once.',
+      pasteHint: 'You can paste rows from a spreadsheet.',
       pasteTooLong:
         'That would make {{rowCount}} rows, and a table holds {{max}}. Copy fewer rows.',
       summary_one: '{{count}} row · {{labels}}',

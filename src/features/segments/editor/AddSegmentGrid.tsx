@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { ActivityIndicator, Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { InlineMessage } from '@/components/InlineMessage';
@@ -14,6 +14,7 @@ import type { SegmentType } from '@/store/editableSegment';
 import { SEGMENT_APPEARANCE } from './segmentAppearance';
 
 const TYPES: SegmentType[] = ['text', 'table', 'photo', 'video', 'youtube', 'pdf'];
+const MAX_THREE_COLUMN_FONT_SCALE = 1.15;
 
 interface AddSegmentGridProps {
   isFull: boolean;
@@ -25,6 +26,7 @@ interface AddSegmentGridProps {
 export function AddSegmentGrid({ isFull, busyType, onAdd }: AddSegmentGridProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isTextLarge = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE;
 
   return (
     <View className="gap-1.5">
@@ -44,7 +46,8 @@ export function AddSegmentGrid({ isFull, busyType, onAdd }: AddSegmentGridProps)
             aria-busy={type === busyType}
             disabled={isFull || busyType !== null}
             onPress={() => onAdd(type)}
-            className="min-h-[72px] min-w-[28%] grow items-center justify-center gap-1 rounded-[18px] border border-border bg-card p-2 active:opacity-60"
+            className="min-h-[72px] grow items-center justify-center gap-1 rounded-[18px] border border-border bg-card p-2 active:opacity-60"
+ style={{ flexBasis: isTextLarge ? '40%' : '28%' }}
           >
             <View className="h-6 justify-center">
               {type === busyType ? (

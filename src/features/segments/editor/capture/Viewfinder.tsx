@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import { CameraView, type CameraType } from 'expo-camera';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -19,6 +20,8 @@ import { useCapture, type Capture, type CaptureType } from './useCapture';
 const VIDEO_BITS_PER_SEC = 5_000_000;
 
 function RecordingTimer({ startTime }: { startTime: number }): ReactElement {
+  // The automatic screen lock would end the recording.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const elapsedSec = useClockValue(() => Math.floor((Date.now() - startTime) / 1000));
   const label = [elapsedSec, LIMITS.videoMaxDurationSec].map(formatPlaybackTime).join(' / ');
   return <Badge icon="fiber-manual-record" color="danger" label={label} />;

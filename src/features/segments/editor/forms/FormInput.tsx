@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { useTheme } from '@/components/Theme';
+import { useInputAppearance } from '@/components/useInputAppearance';
 
 interface FormInputProps extends Omit<TextInputProps, 'maxLength'> {
   ref?: Ref<TextInput>;
@@ -10,16 +10,14 @@ interface FormInputProps extends Omit<TextInputProps, 'maxLength'> {
 
 /** A multiline input without a frame, for the writing surface and the table's cells. */
 export function FormInput({ className, ...props }: FormInputProps): ReactElement {
-  const { colors, scheme } = useTheme();
+  const appearance = useInputAppearance();
 
   return (
     <TextInput
       multiline
       textAlignVertical="top"
-      placeholderTextColor={colors.muted}
-      selectionColor={colors.accent}
-      keyboardAppearance={scheme}
-      className={clsx('min-w-0 text-[16px] text-foreground', className)}
+      {...appearance}
+      className={clsx('min-w-0 font-regular text-foreground placeholder:text-muted', className)}
       {...props}
     />
   );

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { InlineMessage } from '@/components/InlineMessage';
 import { Text } from '@/components/Text';
@@ -12,6 +13,9 @@ import type { TableRow } from '@/store/editableSegment';
 import { useStableCallback } from '../useStableCallback';
 import { applyCellInput, type CellAddress } from './tablePaste';
 import { TableRowFields } from './TableRowFields';
+
+// The Done button and its note lie between the focused cell and the keyboard.
+const KEYBOARD_CLEARANCE = 140;
 
 interface TableFieldsProps {
   rows: TableRow[];
@@ -59,11 +63,7 @@ export function TableFields({ rows, onChange }: TableFieldsProps): ReactElement 
   });
 
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      className="flex-1"
-      contentContainerClassName="gap-2"
-    >
+    <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} keyboardShouldPersistTaps="handled" contentContainerStyle={{ gap: 8 }}>
       <InlineMessage icon="content-paste" message={t('segmentEditor.table.pasteHint')} />
       <View className="mt-1 overflow-hidden rounded-card border border-border bg-control">
         {rows.map((row, rowIndex) => (
@@ -90,6 +90,6 @@ export function TableFields({ rows, onChange }: TableFieldsProps): ReactElement 
           {t('segmentEditor.table.rowUsage', { rowCount: rows.length, max: LIMITS.tableMaxRows })}
         </Text>
       </View>
-    </ScrollView>
+    </KeyboardAwareScrollView>
   );
 }

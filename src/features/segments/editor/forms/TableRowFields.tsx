@@ -54,7 +54,7 @@ export const TableRowFields = memo(function TableRowFields({
         return (
           <View
             key={name}
-            className={columnIndex === 0 ? 'w-[40%] border-r border-border' : 'flex-1'}
+            className={columnIndex === 0 ? 'w-[37%] border-r border-border' : 'flex-1'}
           >
             <FormInput
               {...VERBATIM_INPUT_PROPS}
@@ -68,7 +68,7 @@ export const TableRowFields = memo(function TableRowFields({
               onFocus={() => onFocusCell(address)}
               onChangeText={(text) => onChangeCell(address, text)}
               onSubmitEditing={() => onSubmitCell(address)}
-              className="min-h-12 grow px-3.5 py-3.5 font-regular"
+              className={clsx('min-h-12 grow py-3.5 pl-3.5 text-[15px]', columnIndex === 0 && 'pr-1.5')}
             />
             {isCellTooLong(cell) && (
               <View className="px-3.5 pb-2">

@@ -23,7 +23,7 @@ export function TextFields({ text, onChange }: TextFieldsProps): ReactElement {
         placeholder={t('segmentEditor.text.placeholder')}
         value={text}
         onChangeText={onChange}
-        className="flex-1 px-4 pt-4 font-regular leading-[24px]"
+        className="flex-1 px-4 pt-4 text-[16px] leading-[24px]"
       />
       <View className="items-end px-4 py-2">
         <CharacterCounter text={text} limit={LIMITS.textMaxLength} />

@@ -4,7 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { TextField, VERBATIM_INPUT_PROPS } from '@/components/TextField';
 import { formatPlaybackTime } from '@/utils/formatPlaybackTime';
@@ -43,6 +45,7 @@ export function YoutubeFields({
             icon="content-paste"
             label={t('segmentEditor.youtube.paste')}
             onPress={() => void pasteLink()}
+className="-my-2"
           />
         }
         placeholder="youtu.be/…"
@@ -50,26 +53,22 @@ export function YoutubeFields({
         returnKeyType="done"
         value={url}
         error={error}
-        hint={
-          video?.startSec
-            ? t('segmentEditor.youtube.startsAt', { time: formatPlaybackTime(video.startSec) })
-            : undefined
-        }
         onChangeText={onChange}
         onSubmitEditing={onSubmit}
       />
       {video && (
-        <View className="aspect-video items-center justify-center overflow-hidden rounded-card bg-control">
-          <Icon name="smart-display" color="muted" size={40} />
-          <Image
-            accessible
-            accessibilityLabel={t('segmentEditor.youtube.thumbnail')}
-            source={getYoutubeThumbnailUrl(video.youtubeId)}
-            cachePolicy="memory"
-            transition={200}
-            style={StyleSheet.absoluteFill}
-          />
-        </View>
+        <Card className="flex-row items-center gap-3 p-2">
+          <View className="aspect-video w-[46%] items-center justify-center overflow-hidden rounded-[15px] bg-control">
+            <Icon name="smart-display" color="muted" size={28} />
+            <Image accessible accessibilityLabel={t('segmentEditor.youtube.thumbnail')} source={getYoutubeThumbnailUrl(video.youtubeId)} cachePolicy="memory" transition={200} style={StyleSheet.absoluteFill} />
+          </View>
+          <View className="flex-1">
+            <Text variant="rowStrong">{t('segmentView.youtubeUntitled')}</Text>
+            <Text variant="detail" color="muted">
+              {t('segmentEditor.youtube.startsAt', { time: formatPlaybackTime(video.startSec ?? 0) })}
+            </Text>
+          </View>
+        </Card>
       )}
     </>
   );
