@@ -60,6 +60,17 @@ test('restores half-typed text after a restart', async () => {
   expect(await screen.findByLabelText('Your text')).toHaveDisplayValue('Bring a blan');
 });
 
+test('opens a form in its stored format', async () => {
+  const server = createFakeServer();
+  const { id: userId } = server.insertUser();
+  const form = { id: 'new-table', type: 'table', rows: [['Wi-Fi', 'Lakes']] };
+  const storedState = { segmentForms: { [userId]: { ownerId: userId, form } } };
+
+  await renderDraft('/draft/content', { server, storedState });
+
+  expect(await screen.findByLabelText('Row 1 value')).toHaveDisplayValue('Lakes');
+});
+
 test('keeps typed text when discarding it is cancelled', async () => {
   await renderDraft('/draft/content');
   await pressButton('Add text');

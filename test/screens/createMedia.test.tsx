@@ -53,6 +53,21 @@ test('refuses a video over 5 minutes before uploading it', async () => {
   expect(server.getRequests('uploadMedia')).toEqual([]);
 });
 
+test('does not restore a discarded draft when its import finishes late', async () => {
+  const { dependencies } = await renderDraft('/create');
+  let finishPicking;
+  await pressButton('Continue draft');
+  await pickFromLibrary(dependencies, 'photo', new Promise((resolve) => (finishPicking = resolve)));
+  await pressButton('Back');
+  await pressButton('Discard and start over');
+  await pressButton('Discard draft');
+  await pressButton('New Post');
+
+  await act(async () => finishPicking({ status: 'picked', files: [buildPickedPhoto()] }));
+
+  expect(screen.getByText('Nothing here yet')).toBeOnTheScreen();
+});
+
 test('links to the system settings when photo access is denied', async () => {
   const { dependencies } = await renderDraft('/draft/content');
   await pickFromLibrary(dependencies, 'photo', { status: 'permission-denied' });

@@ -75,6 +75,26 @@ test('sends the choices of step 3', async () => {
   });
 });
 
+test('publishes each segment type from its stored format', async () => {
+  const file = { path: 'drafts/1/lake.jpg', name: 'lake.jpg', bytes: 1000 };
+  const segments = [
+    { id: 'a', type: 'text', text: 'Hello' },
+    { id: 'b', type: 'table', rows: [['Wi-Fi', 'Lakeside-5G']] },
+    { id: 'c', type: 'youtube', youtubeId: 'aqz-KE-bpKQ', startSec: 5, title: null },
+    { id: 'd', type: 'photo', file },
+  ];
+  const { server } = await renderDraft('/draft/details', { segments });
+
+  await publishDraft();
+
+  expect(server.state.items[0].item.segments).toMatchObject([
+    { text: 'Hello' },
+    { rows: [['Wi-Fi', 'Lakeside-5G']] },
+    { youtubeId: 'aqz-KE-bpKQ', startSec: 5 },
+    { type: 'photo', media: { pageName: 'lake.jpg' } },
+  ]);
+});
+
 test('sends a custom time instead of the preset', async () => {
   const { server } = await renderDraft('/draft/details');
   const expiresAt = getTimestampInHours(30);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PickedFile, PickResult } from '@/platform/dependencies';
@@ -35,6 +35,14 @@ export function useFileImport({
   const { draftFiles } = useDependencies();
   const [busyType, setBusyType] = useState<MediaType | null>(null);
   const [refusals, setRefusals] = useState<string[]>([]);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   function addRefusal(message: string): void {
     playErrorHaptic();
@@ -72,7 +80,8 @@ export function useFileImport({
       const result = await pickFiles();
       if (result.status === 'permission-denied') onPermissionDenied();
       const segments = result.status === 'picked' ? await saveFiles(type, result.files) : [];
-      if (segments.length > 0) onImport(segments);
+      // Leaving cancels the import: a closed editor's segment list would overwrite newer edits.
+      if (segments.length > 0 && isMountedRef.current) onImport(segments);
     } catch {
       addRefusal(t('segmentEditor.refusal.unreadable'));
     } finally {
