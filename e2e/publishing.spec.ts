@@ -22,7 +22,11 @@ async function publishDraft(draft: DraftPage) {
   await expect(draft.page.getByText('It’s live')).toBeVisible();
 }
 
-test('a new user publishes text and a table that a signed-out reader opens', async ({ page, otherPage, api }) => {
+test('a new user publishes text and a table that a signed-out reader opens', async ({
+  page,
+  otherPage,
+  api,
+}) => {
   const draft = new DraftPage(page);
   const email = createUniqueEmail();
   await page.goto('/create');
@@ -131,7 +135,10 @@ test('a Board has no Discover option', async ({ page, api }) => {
   await expect(page.getByRole('switch')).toHaveText([/^Allow comments/]);
 });
 
-test('an unverified user sees the verification notice and cannot publish', async ({ page, api }) => {
+test('an unverified user sees the verification notice and cannot publish', async ({
+  page,
+  api,
+}) => {
   const draft = new DraftPage(page);
   await draft.start(await api.createUnverifiedUser());
   await draft.addText('Hello');
@@ -142,20 +149,27 @@ test('an unverified user sees the verification notice and cannot publish', async
   await expect(draft.getPublishButton()).toBeDisabled();
 });
 
-test('an edit after a lost response replaces the item that was published', async ({ page, api }) => {
+test('an edit after a lost response replaces the item that was published', async ({
+  page,
+  api,
+}) => {
   const user = await api.createVerifiedUser();
   const draft = new DraftPage(page);
   await draft.start(user);
   await draft.addText('Hello');
   await draft.enterDetails({ title: 'First title' });
-  await page.route(`${API_URL}/items`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.route(`${API_URL}/items`, (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
   await draft.getPublishButton().click();
   await expect(page.getByText('You’re offline')).toBeVisible();
 
   await draft.getField('Title').fill('Second title');
   await publishDraft(draft);
 
-  expect(await api.send('GET', '/me/items', { user })).toMatchObject({ items: [{ title: 'Second title' }] });
+  expect(await api.send('GET', '/me/items', { user })).toMatchObject({
+    items: [{ title: 'Second title' }],
+  });
 });
 
 test('dragging a handle reorders the segments', async ({ page, api }) => {
@@ -163,13 +177,15 @@ test('dragging a handle reorders the segments', async ({ page, api }) => {
   await draft.start(await api.createVerifiedUser());
   await draft.addText('First');
   await draft.addText('Second');
+  const rows = page.getByTestId('segment-row');
 
   await page.getByTestId('drag-handle').first().hover();
   const { x, y } = await page.getByTestId('drag-handle').last().boundingBox();
   await page.mouse.down();
-  await expect(page.getByTestId('segment-row').last().locator('..')).not.toHaveCSS('opacity', '1');
+  // The row grows once it has been picked up.
+  await expect.poll(async () => (await rows.first().boundingBox()).width).toBeGreaterThan(355);
   await page.mouse.move(x + 22, y + 60, { steps: 20 });
   await page.mouse.up();
 
-  await expect(page.getByTestId('segment-row')).toHaveText([/Second/, /First/]);
+  await expect(rows).toHaveText([/Second/, /First/]);
 });

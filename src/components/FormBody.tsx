@@ -21,7 +21,12 @@ interface FormBodyProps {
 }
 
 /** The scrolling fields of a Screen, which keep the focused one above the keyboard and `footer`. */
-export function FormBody({ error, isLocked = false, footer, children }: FormBodyProps): ReactElement {
+export function FormBody({
+  error,
+  isLocked = false,
+  footer,
+  children,
+}: FormBodyProps): ReactElement {
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [footerHeight, setFooterHeight] = useState(0);
 

@@ -2,7 +2,14 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServer } from '../fakeServer/createFakeServer';
 import { renderApp } from '../renderApp';
-import { buildPdf, buildText, enterText, pressButton, renderDraft, restartApp } from '../renderDraft';
+import {
+  buildPdf,
+  buildText,
+  enterText,
+  pressButton,
+  renderDraft,
+  restartApp,
+} from '../renderDraft';
 
 function listRowLabels() {
   return screen.queryAllByLabelText(/^Edit /).map(({ props }) => props.accessibilityLabel);
@@ -149,7 +156,9 @@ test('deletes a segment after asking', async () => {
 });
 
 test('offers no 31st segment', async () => {
-  await renderDraft('/draft/content', { segments: Array.from({ length: 30 }, () => buildText('A')) });
+  await renderDraft('/draft/content', {
+    segments: Array.from({ length: 30 }, () => buildText('A')),
+  });
 
   expect(screen.getByLabelText('Add text')).toBeDisabled();
 });
@@ -160,7 +169,8 @@ test('re-renders no other segment for a keystroke in a 30-segment draft', async 
   fireEvent.press(await screen.findByLabelText('Edit Text: Part 7'));
   await screen.findByLabelText('Your text');
   // A host element gets a new props object whenever the component that returns it renders.
-  const listRowProps = () => screen.getAllByTestId('segment-row').map(({ props }) => props);
+  const listRowProps = () =>
+    screen.getAllByTestId('segment-row', { includeHiddenElements: true }).map(({ props }) => props);
   const propsBefore = listRowProps();
 
   await enterText('Your text', 'Part 7a');

@@ -39,7 +39,9 @@ test('accepts a photo of exactly 15 MiB and refuses one byte more', async () => 
 
   await pickFromLibrary(dependencies, 'photo', { status: 'picked', files });
 
-  expect(await screen.findByText('“over.jpg” is too large. Photos can be up to 15 MB.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('“over.jpg” is too large. Photos can be up to 15 MB.'),
+  ).toBeOnTheScreen();
   await waitFor(() => expect(server.state.media).toMatchObject([{ pageName: 'exact.jpg' }]));
 });
 
@@ -189,7 +191,9 @@ test('uploads a file again when the server has cleaned it up', async () => {
   await pressButton('Publish');
 
   await screen.findByText('It’s live');
-  expect(server.state.items[0].item.segments).toMatchObject([{ media: { pageName: 'Trail map.pdf' } }]);
+  expect(server.state.items[0].item.segments).toMatchObject([
+    { media: { pageName: 'Trail map.pdf' } },
+  ]);
 });
 
 test('says so when a file is no longer on the phone', async () => {
@@ -210,7 +214,9 @@ test('deletes at start only the files that nothing refers to', async () => {
 });
 
 test('deletes the files of a deleted account', async () => {
-  const { dependencies } = await renderDraft('/settings/delete-account', { segments: [buildPdf()] });
+  const { dependencies } = await renderDraft('/settings/delete-account', {
+    segments: [buildPdf()],
+  });
 
   await enterText('Type DELETE to confirm', 'DELETE');
   await pressButton(/^Delete/);

@@ -23,13 +23,19 @@ test.each([
   expect(isValidPhrase(phrase)).toBe(false);
 });
 
-test.each(['my old cat', 'Happy Birthday, dear Anna', 'ha ha ha ha', '1 2 3 4 5 6', '祝你生日快乐每一天'])(
-  'warns about %s',
+test.each([
+  'my old cat',
+  'Happy Birthday, dear Anna',
+  'ha ha ha ha',
+  '1 2 3 4 5 6',
+  '祝你生日快乐每一天',
+])('warns about %s', (phrase) => {
+  expect(isWeakPhrase(phrase)).toBe(true);
+});
+
+test.each(['amber river maple lantern', '山间 小路 清晨 月亮'])(
+  'does not warn about %s',
   (phrase) => {
-    expect(isWeakPhrase(phrase)).toBe(true);
+    expect(isWeakPhrase(phrase)).toBe(false);
   },
 );
-
-test.each(['amber river maple lantern', '山间 小路 清晨 月亮'])('does not warn about %s', (phrase) => {
-  expect(isWeakPhrase(phrase)).toBe(false);
-});

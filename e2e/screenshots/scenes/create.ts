@@ -8,12 +8,20 @@ const SAMPLES = {
   en: {
     title: 'Lakeside cabin guide',
     text: 'Welcome! The key is in the lockbox by the porch. Help yourself to firewood.',
-    rows: [['Wi-Fi', 'Lakeside-5G'], ['Password', 'loon-paddle-42'], ['Check-out', 'Sunday, 11:00']],
+    rows: [
+      ['Wi-Fi', 'Lakeside-5G'],
+      ['Password', 'loon-paddle-42'],
+      ['Check-out', 'Sunday, 11:00'],
+    ],
   },
   zh: {
     title: '湖边小屋入住指南',
     text: '欢迎入住！钥匙在门廊的密码盒里，柴火可以随意取用。',
-    rows: [['无线网', 'Lakeside-5G'], ['密码', 'loon-paddle-42'], ['退房', '周日 11:00']],
+    rows: [
+      ['无线网', 'Lakeside-5G'],
+      ['密码', 'loon-paddle-42'],
+      ['退房', '周日 11:00'],
+    ],
   },
 };
 
@@ -23,7 +31,10 @@ async function startDraft({ page, api, t }: SceneContext, kind?: 'post' | 'board
   return draft;
 }
 
-async function reachDetails(context: SceneContext, details: { kind?: 'board'; phrase?: string } = {}) {
+async function reachDetails(
+  context: SceneContext,
+  details: { kind?: 'board'; phrase?: string } = {},
+) {
   const { title, text } = SAMPLES[context.language];
   const draft = await startDraft(context, details.kind);
   await draft.addText(text);
@@ -162,7 +173,9 @@ defineScenes('segmentEditor', [
     async reachState(context) {
       const draft = await startDraft(context);
       await draft.openForm('text');
-      await draft.getField(context.t('segmentEditor.text.label')).fill(SAMPLES[context.language].text);
+      await draft
+        .getField(context.t('segmentEditor.text.label'))
+        .fill(SAMPLES[context.language].text);
     },
   },
   {
@@ -204,7 +217,9 @@ defineScenes('segmentEditor', [
     async reachState(context) {
       const draft = await startDraft(context);
       await abortRequests(context.page, /^\/media$/);
-      await draft.addFiles('pdf', [createPdfFile('Trail map of the north shore and the islands.pdf')]);
+      await draft.addFiles('pdf', [
+        createPdfFile('Trail map of the north shore and the islands.pdf'),
+      ]);
       await expect(context.page.getByText(context.t('segmentEditor.upload.failed'))).toBeVisible();
       await stallRequests(context.page, /^\/media$/);
       await draft.addFiles('video', [await createVideoFile()]);
@@ -224,7 +239,9 @@ defineScenes('segmentEditor', [
     async reachState(context) {
       const draft = await startDraft(context);
       await draft.addText(SAMPLES.en.text);
-      await draft.addFiles('pdf', [{ ...createPdfFile('Atlas.pdf'), buffer: Buffer.alloc(26 * 2 ** 20) }]);
+      await draft.addFiles('pdf', [
+        { ...createPdfFile('Atlas.pdf'), buffer: Buffer.alloc(26 * 2 ** 20) },
+      ]);
       await expect(context.page.getByRole('alert')).toBeVisible();
     },
   },

@@ -5,10 +5,10 @@ import { Keyboard } from 'react-native';
 
 import { ActionFooter } from '@/components/ActionFooter';
 import { Button } from '@/components/Button';
+import { FormBody } from '@/components/FormBody';
 import { FormTextField } from '@/components/FormTextField';
 import { NavigationBar } from '@/components/NavigationBar';
 import { Screen } from '@/components/Screen';
-import { FormBody } from '@/components/FormBody';
 import { Text } from '@/components/Text';
 import { useUploadSummary } from '@/features/segments/uploads/useUploadSummary';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
@@ -64,7 +64,12 @@ function DraftDetails({ user, draft }: DraftProps): ReactElement {
 
   const footer = (
     <ActionFooter note={blocker}>
-      <Button label={t('create.details.publish')} isDisabled={blocker !== ''} isLoading={isPending} onPress={() => void handleSubmit(publishDraft)()} />
+      <Button
+        label={t('create.details.publish')}
+        isDisabled={blocker !== ''}
+        isLoading={isPending}
+        onPress={() => void handleSubmit(publishDraft)()}
+      />
     </ActionFooter>
   );
 

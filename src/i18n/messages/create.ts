@@ -8,8 +8,7 @@ export const create = defineMessages({
     untitled: { post: 'Untitled Post', board: 'Untitled Board' },
     signedOut: {
       title: 'Share anything with a few words',
-      message:
-        'Put text, photos, videos and PDFs behind a phrase. Only you need an account.',
+      message: 'Put text, photos, videos and PDFs behind a phrase. Only you need an account.',
     },
     kind: {
       heading: 'Post or Board?',

@@ -47,7 +47,7 @@ export function AddSegmentGrid({ isFull, busyType, onAdd }: AddSegmentGridProps)
             disabled={isFull || busyType !== null}
             onPress={() => onAdd(type)}
             className="min-h-[72px] grow items-center justify-center gap-1 rounded-[18px] border border-border bg-card p-2 active:opacity-60"
- style={{ flexBasis: isTextLarge ? '40%' : '28%' }}
+            style={{ flexBasis: isTextLarge ? '40%' : '28%' }}
           >
             <View className="h-6 justify-center">
               {type === busyType ? (

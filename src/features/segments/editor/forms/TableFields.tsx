@@ -63,7 +63,11 @@ export function TableFields({ rows, onChange }: TableFieldsProps): ReactElement 
   });
 
   return (
-    <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} keyboardShouldPersistTaps="handled" contentContainerStyle={{ gap: 8 }}>
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ gap: 8 }}
+    >
       <InlineMessage icon="content-paste" message={t('segmentEditor.table.pasteHint')} />
       <View className="mt-1 overflow-hidden rounded-card border border-border bg-control">
         {rows.map((row, rowIndex) => (

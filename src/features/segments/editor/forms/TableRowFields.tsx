@@ -68,7 +68,10 @@ export const TableRowFields = memo(function TableRowFields({
               onFocus={() => onFocusCell(address)}
               onChangeText={(text) => onChangeCell(address, text)}
               onSubmitEditing={() => onSubmitCell(address)}
-              className={clsx('min-h-12 grow py-3.5 pl-3.5 text-[15px]', columnIndex === 0 && 'pr-1.5')}
+              className={clsx(
+                'min-h-12 grow py-3.5 pl-3.5 text-[15px]',
+                columnIndex === 0 && 'pr-1.5',
+              )}
             />
             {isCellTooLong(cell) && (
               <View className="px-3.5 pb-2">

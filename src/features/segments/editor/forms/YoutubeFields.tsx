@@ -45,7 +45,7 @@ export function YoutubeFields({
             icon="content-paste"
             label={t('segmentEditor.youtube.paste')}
             onPress={() => void pasteLink()}
-className="-my-2"
+            className="-my-2"
           />
         }
         placeholder="youtu.be/…"
@@ -60,12 +60,21 @@ className="-my-2"
         <Card className="flex-row items-center gap-3 p-2">
           <View className="aspect-video w-[46%] items-center justify-center overflow-hidden rounded-[15px] bg-control">
             <Icon name="smart-display" color="muted" size={28} />
-            <Image accessible accessibilityLabel={t('segmentEditor.youtube.thumbnail')} source={getYoutubeThumbnailUrl(video.youtubeId)} cachePolicy="memory" transition={200} style={StyleSheet.absoluteFill} />
+            <Image
+              accessible
+              accessibilityLabel={t('segmentEditor.youtube.thumbnail')}
+              source={getYoutubeThumbnailUrl(video.youtubeId)}
+              cachePolicy="memory"
+              transition={200}
+              style={StyleSheet.absoluteFill}
+            />
           </View>
           <View className="flex-1">
             <Text variant="rowStrong">{t('segmentView.youtubeUntitled')}</Text>
             <Text variant="detail" color="muted">
-              {t('segmentEditor.youtube.startsAt', { time: formatPlaybackTime(video.startSec ?? 0) })}
+              {t('segmentEditor.youtube.startsAt', {
+                time: formatPlaybackTime(video.startSec ?? 0),
+              })}
             </Text>
           </View>
         </Card>
