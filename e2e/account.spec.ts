@@ -8,16 +8,9 @@ import {
   startSignedIn,
   test,
 } from './fixtures';
+import { fillField, pressButton } from './fixtures/controls';
 
 const NEW_PASSWORD = 'a new long password';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function fillField(page: Page, name: string, text: string) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
 
 async function signIn(page: Page, { email, password }: { email: string; password: string }) {
   await fillField(page, 'Email', email);
@@ -82,6 +75,26 @@ test('a mailed code sets a new password', async ({ page, api }) => {
   await expect(page).toHaveURL('/profile');
   const login = await api.request.post('/auth/login', { data: { email, password: NEW_PASSWORD } });
   expect(login.status()).toBe(200);
+});
+
+test('an expired session leads to Sign in and back to the draft', async ({ page, api }) => {
+  const user = await api.createVerifiedUser();
+  await startSignedIn(page, user, '/create');
+  await pressButton(page, 'New Post');
+  await pressButton(page, 'Add text');
+  await fillField(page, 'Your text', 'Meet at the north gate.');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Next');
+  await fillField(page, 'Title', 'Saturday picnic');
+  await api.send('POST', '/auth/logout', { user });
+
+  await pressButton(page, 'Publish');
+  await expect(page.getByText('Sign in again', { exact: true })).toBeVisible();
+  await signIn(page, user);
+
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Saturday picnic');
+  await pressButton(page, 'Publish');
+  await expect(page.getByText('It’s live')).toBeVisible();
 });
 
 test('deleting an account ends the phrases of its items', async ({ page, api }) => {

@@ -13,7 +13,7 @@ export function VerificationBanner({ email }: { email: string }): ReactElement {
       icon="mark-email-unread"
       color="warning"
       title={t('auth.banner.title')}
-      message={t('auth.banner.message', { email })}
+      message={email}
       action={{ label: t('auth.banner.action'), onPress: () => router.push('/verify') }}
     />
   );

@@ -1,11 +1,11 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Appearance } from 'react-native';
 
-import { fillFields, pressButton, returnToForeground } from '../accountForms';
 import { buildAuthor } from '../factories';
 import { buildPickedPhoto } from '../fakes/pickedFiles';
 import { createFakeServer, FAKE_PASSWORD } from '../fakeServer/createFakeServer';
 import { renderApp } from '../renderApp';
+import { fillFields, pressButton, returnToForeground } from '../userActions';
 
 async function renderProfile(userOverrides = {}) {
   const server = createFakeServer();

@@ -1,11 +1,11 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { fillFields, pressButton, returnToForeground } from '../accountForms';
 import { createFakeTokenStorage } from '../fakes/createFakeDependencies';
 import { createFakeServer, FAKE_PASSWORD } from '../fakeServer/createFakeServer';
 import { createSession } from '../fakeServer/sessions';
 import { renderApp } from '../renderApp';
+import { fillFields, pressButton, returnToForeground } from '../userActions';
 
 const SIGNED_OUT_TITLE = 'Share your own';
 

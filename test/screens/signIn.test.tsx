@@ -1,9 +1,9 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { fillFields, pressButton } from '../accountForms';
 import { createFakeServer, FAKE_PASSWORD } from '../fakeServer/createFakeServer';
 import { FAKE_CODE } from '../fakeServer/routes/accounts';
 import { renderApp } from '../renderApp';
+import { fillFields, pressButton } from '../userActions';
 
 async function renderSignIn(dependencies = {}) {
   const server = createFakeServer();

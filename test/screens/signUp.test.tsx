@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { fillFields, pressButton } from '../accountForms';
 import { createFakeServer } from '../fakeServer/createFakeServer';
 import { accountHandlers } from '../fakeServer/routes/accounts';
 import { renderApp } from '../renderApp';
+import { fillFields, pressButton } from '../userActions';
 
 async function submitSignUp(server = createFakeServer(), fields = {}) {
   await renderApp({ server, url: '/profile' });

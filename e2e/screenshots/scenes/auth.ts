@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import {
   abortRequests,
   createUniqueEmail,
@@ -8,11 +6,8 @@ import {
   startSignedIn,
   stubResponse,
 } from '../../fixtures';
+import { pressButton } from '../../fixtures/controls';
 import { defineScenes, type SceneContext } from '../defineScenes';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function submitSignIn({ page, t }: SceneContext) {
   await page.goto('/sign-in');

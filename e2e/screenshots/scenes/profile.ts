@@ -1,7 +1,10 @@
-import { abortRequests, denyPhotoAccess, expect, startSignedIn } from '../../fixtures';
+import { readFileSync } from 'node:fs';
+
+import { abortRequests, denyPhotoAccess, expect, pickFiles, startSignedIn } from '../../fixtures';
 import { defineScenes, type SceneContext } from '../defineScenes';
 
 const LONGEST_NAME = 'Maximiliana Wolfeschlegelsteinhausen 林晓雨';
+const PHOTO = { name: 'icon.png', mimeType: 'image/png', buffer: readFileSync('assets/icon.png') };
 
 async function openProfile({ page, api, language }: SceneContext) {
   const displayName = language === 'zh' ? '林晓雨' : 'Jonas Weber';
@@ -66,8 +69,11 @@ defineScenes('profile', [
   },
   {
     name: 'Profile photo options',
-    async reachState({ page, api, t }) {
-      await startSignedIn(page, await api.logInAs('creator'), '/profile');
+    async reachState(context) {
+      const { page, t } = context;
+      await openProfile(context);
+      const addButton = page.getByRole('button', { name: t('profile.photo.add') });
+      await pickFiles(page, () => addButton.click(), [PHOTO]);
       await page.getByRole('button', { name: t('profile.photo.change') }).click();
       await expect(page.getByText(t('profile.photo.remove'))).toBeVisible();
     },

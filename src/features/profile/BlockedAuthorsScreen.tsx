@@ -33,7 +33,7 @@ function BlockedAuthorRow({ author }: { author: BlockedAuthor }): ReactElement {
   return (
     <View className="flex-row items-center gap-3 px-4 py-2.5">
       <Avatar author={{ ...author, avatarUrl: null }} size={40} />
-      <Text variant="rowStrong" className="flex-1">
+      <Text variant="rowStrong" className="min-w-0 flex-1">
         {author.displayName}
       </Text>
       <TextButton label={t('profile.blocked.unblock')} onPress={unblockAuthor} />
@@ -47,8 +47,11 @@ export function BlockedAuthorsScreen(): ReactElement {
 
   return (
     <Screen>
-      <NavigationBar title={t('profile.blocked.title')} />
+      <NavigationBar />
       <ScreenScrollView>
+        <Text role="heading" variant="display" className="-mb-2 mt-1">
+          {t('profile.blocked.title')}
+        </Text>
         {authors.length === 0 ? (
           <EmptyState
             icon="block"

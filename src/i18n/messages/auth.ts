@@ -35,7 +35,7 @@ export const auth = defineMessages({
       title: 'Welcome back',
       message: 'Sign in to publish, vote and comment.',
       expiredTitle: 'Sign in again',
-      expiredMessage: 'Your session has ended. Any draft is safe on this phone.',
+      expiredMessage: 'Your session has ended. Any draft you started is still on this phone.',
     },
     signUp: {
       title: 'Join Sayso',
@@ -43,7 +43,7 @@ export const auth = defineMessages({
     },
     verify: {
       title: 'Check your email',
-      message: 'Enter the code we sent you, and you’re ready to publish.',
+      message: 'One code, and you’re ready to publish.',
       submit: 'I’ve verified',
       later: 'Later',
       notYet: 'Not verified yet. Enter the code from the email.',
@@ -53,10 +53,11 @@ export const auth = defineMessages({
     },
     reset: {
       title: 'Reset password',
-      message: 'Enter your account’s email and we’ll send you a code.',
+      message: 'We’ll email you a code to set a new one.',
       send: 'Send code',
       codeTitle: 'Check your email',
-      codeMessage: 'If this address has an account, a code is on its way.',
+      codeMessage:
+        'If this address has an account, we’ve sent it a code for setting a new password.',
       changeEmail: 'Change email',
       submit: 'Save password',
     },
@@ -67,10 +68,9 @@ export const auth = defineMessages({
     },
     banner: {
       title: 'Verify your email to publish',
-      message: 'Enter the code sent to {{email}}.',
       action: 'Verify',
     },
-    required: { title: 'Sign in to continue', message: 'This page belongs to your account.' },
+    required: { title: 'Sign in to continue', message: 'You need an account for this.' },
   },
   zh: {
     displayName: '昵称',
@@ -110,7 +110,7 @@ export const auth = defineMessages({
     signUp: { title: '加入 Sayso', message: '一句口令就能分享，对方无需注册。' },
     verify: {
       title: '请查收邮件',
-      message: '输入邮件中的验证码，就可以发布了。',
+      message: '完成验证，就可以发布了。',
       submit: '完成验证',
       later: '稍后',
       notYet: '邮箱尚未验证，请输入邮件中的验证码。',
@@ -134,7 +134,6 @@ export const auth = defineMessages({
     },
     banner: {
       title: '验证邮箱后才能发布',
-      message: '请输入发送到 {{email}} 的验证码。',
       action: '去验证',
     },
     required: { title: '请先登录', message: '登录后才能使用这个页面。' },

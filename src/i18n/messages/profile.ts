@@ -18,6 +18,8 @@ export const profile = defineMessages({
     light: 'Light',
     dark: 'Dark',
     about: 'About Sayso',
+    privacyHint: 'What is stored, and for how long',
+    termsHint: 'The rules for sharing',
     photo: {
       title: 'Profile photo',
       add: 'Add a profile photo',
@@ -53,18 +55,18 @@ export const profile = defineMessages({
       message: 'This deletes {{email}} for good. It can’t be undone.',
       items: {
         title: 'Your Posts and Boards',
-        detail: 'Their phrases stop working at once, and their files are deleted.',
+        detail: 'With all of their files.',
       },
       profile: {
         title: 'Your profile',
-        detail: 'Your name, photo, email, votes and comments.',
+        detail: 'With your votes and comments.',
       },
       phone: {
         title: 'Your data on this phone',
-        detail: 'Drafts, unsaved edits and remembered phrases.',
+        detail: 'Drafts, edits and phrases.',
       },
       label: 'Type {{keyword}} to confirm',
-      note: 'Type {{keyword}} above to continue.',
+      note: 'Type {{keyword}} in the field to continue.',
       submit: 'Delete my account',
       done: 'Account deleted',
     },
@@ -85,7 +87,9 @@ export const profile = defineMessages({
     system: '跟随系统',
     light: '浅色',
     dark: '深色',
-    about: '关于 Sayso',
+    about: '关于',
+    privacyHint: '保存什么，保存多久',
+    termsHint: '分享时需要遵守的规则',
     photo: {
       title: '头像',
       add: '添加头像',
@@ -112,7 +116,7 @@ export const profile = defineMessages({
       action: '退出登录',
       title: '退出登录？',
       message:
-        '这部手机会忘记为你的内容记住的口令，Sayso 也无法找回，请先记下还需要的口令。你的内容在到期前仍可打开。',
+        '退出后，这部手机将不再保存你所发布内容的口令，Sayso 也无法找回，请先记下还需要的口令。你的内容在到期前仍可打开。',
       done: '已退出登录',
     },
     deletion: {
@@ -122,7 +126,7 @@ export const profile = defineMessages({
       profile: { title: '你的个人资料', detail: '昵称、头像、邮箱、点赞和评论。' },
       phone: { title: '这部手机上的数据', detail: '草稿、未保存的修改和记住的口令。' },
       label: '输入 {{keyword}} 以确认',
-      note: '请先在上方输入 {{keyword}}。',
+      note: '请先在输入框中输入 {{keyword}}。',
       submit: '删除我的账号',
       done: '账号已删除',
     },

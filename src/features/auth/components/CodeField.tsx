@@ -1,20 +1,18 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import type { TextStyle } from 'react-native';
 
 import { FormTextField, type FormTextFieldProps } from '@/components/FormTextField';
 import { FONT_FAMILIES } from '@/constants/tokens';
 import { LIMITS } from '@/services/generated/constants';
 
-const styles = StyleSheet.create({
-  input: {
-    fontFamily: FONT_FAMILIES.semibold,
-    fontSize: 26,
-    letterSpacing: 10,
-    textAlign: 'center',
-  },
-});
+const INPUT_STYLE: TextStyle = {
+  fontFamily: FONT_FAMILIES.semibold,
+  fontSize: 26,
+  letterSpacing: 8,
+  textAlign: 'center',
+};
 
 export function CodeField<Values extends FieldValues>(
   props: Omit<FormTextFieldProps<Values>, 'label'>,
@@ -24,11 +22,11 @@ export function CodeField<Values extends FieldValues>(
   return (
     <FormTextField
       label={t('auth.code', { length: LIMITS.codeLength })}
-      placeholder={'·'.repeat(LIMITS.codeLength)}
+      placeholder={'–'.repeat(LIMITS.codeLength)}
       inputMode="numeric"
       autoComplete="one-time-code"
       maxFontSizeMultiplier={1.5}
-      style={styles.input}
+      style={INPUT_STYLE}
       {...props}
     />
   );

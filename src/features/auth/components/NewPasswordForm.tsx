@@ -66,18 +66,18 @@ export function NewPasswordForm({ email, onChangeEmail }: NewPasswordFormProps):
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
+      <ResendButton
+        isInitiallyCoolingDown
+        isPending={sendCode.isPending}
+        error={sendCode.error}
+        sendCode={(callbacks) => sendCode.mutate(email, callbacks)}
+      />
       <PasswordField
         isNew
         control={form.control}
         name="password"
         label={t('auth.newPassword')}
         onSubmitEditing={submitForm}
-      />
-      <ResendButton
-        isInitiallyCoolingDown
-        isPending={sendCode.isPending}
-        error={sendCode.error}
-        sendCode={(callbacks) => sendCode.mutate(email, callbacks)}
       />
     </FormScreen>
   );

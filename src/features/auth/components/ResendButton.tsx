@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { InlineMessage } from '@/components/InlineMessage';
+import { TextButton } from '@/components/TextButton';
 import { useToast } from '@/components/Toast';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
 import { LIMITS } from '@/services/generated/constants';
@@ -45,12 +45,11 @@ export function ResendButton({
 
   return (
     <>
-      <Button
-        variant="secondary"
+      <TextButton
         icon="refresh"
         label={remainingSec > 0 ? t('auth.resendIn', { remainingSec }) : t('auth.resend')}
-        isDisabled={remainingSec > 0}
-        isLoading={isPending}
+        isDisabled={remainingSec > 0 || isPending}
+        className="-my-1.5 self-center px-3"
         onPress={resendCode}
       />
       {error && getResendCooldownSec(error) === 0 ? (

@@ -17,11 +17,13 @@ export function AboutSection(): ReactElement {
       <ListRow
         icon="privacy-tip"
         title={t('legal.privacy.title')}
+        subtitle={t('profile.privacyHint')}
         onPress={() => router.push('/legal/privacy')}
       />
       <ListRow
         icon="description"
         title={t('legal.terms.title')}
+        subtitle={t('profile.termsHint')}
         onPress={() => router.push('/legal/terms')}
       />
       <ContactRow email={config.contactEmail} />

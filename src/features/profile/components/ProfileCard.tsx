@@ -8,8 +8,11 @@ import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { BRAND_GRADIENT } from '@/constants/tokens';
 import type { User } from '@/services/generated/schema';
+import { countCharacters } from '@/utils/text';
 
 import { AvatarEditor } from './AvatarEditor';
+
+const SHORT_NAME_MAX_LENGTH = 18;
 
 export function ProfileCard({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +27,10 @@ export function ProfileCard({ user }: { user: User }): ReactElement {
       />
       <View className="-mt-12 items-center gap-0.5 px-4 pb-4">
         <AvatarEditor user={user} />
-        <Text variant="title" className="mt-1 max-w-full text-center">
+        <Text
+          variant={countCharacters(user.displayName) > SHORT_NAME_MAX_LENGTH ? 'heading' : 'title'}
+          className="mt-1 max-w-full text-center"
+        >
           {user.displayName}
         </Text>
         <Text variant="detail" color="muted" className="max-w-full text-center">
