@@ -18,7 +18,8 @@ export const STORED_RELEASE_1 = {
     "ownerId":"${USER_ID}",
     "segments":[{"id":"checkout","type":"text","text":"Check out by noon."}],
     "base":{"version":1,"segments":[{"id":"checkout","type":"text","text":"Check out by ten."}]},
-    "remote":null,"sentSegments":null}}`,
+    "remote":null,
+    "sentSegments":[{"id":"checkout","type":"text","text":"Check out by noon."}]}}`,
 
   'sayso:device': `{"id":"44444444-4444-4444-8444-444444444444"}`,
 

@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { useAppDispatch } from '@/store/hooks';
+import { useAppDispatch, useCurrentUser } from '@/store/hooks';
 import { sessionEnded, sessionStarted } from '@/store/sessionSlice';
 
 import type { ApiClient } from './apiClient';
@@ -34,10 +34,15 @@ function useSessionMutation<Response extends Session, Variables>(
 ): UseMutationResult<Response, Error, Variables> {
   const api = useApiClient();
   const dispatch = useAppDispatch();
+  const previousUser = useCurrentUser();
 
   return useMutation({
     mutationFn: (variables) => sendRequest(api, variables),
     onSuccess: ({ token, user }) => {
+      // A password reset can switch accounts, and the new one must not see the old one's cache.
+      if (previousUser && previousUser.id !== user.id) {
+        dispatch(sessionEnded({ userId: previousUser.id, reason: 'expired' }));
+      }
       dispatch(sessionStarted({ token, user }));
     },
     // The variables hold a password, which must not stay in the cache after the screen closes.

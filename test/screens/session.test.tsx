@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createFakeTokenStorage } from '../fakes/createFakeDependencies';
@@ -159,8 +159,7 @@ describe('sign-out', () => {
   async function signOut() {
     await pressButton('Sign out');
     await screen.findByText(/This phone will forget the phrases/);
-    const buttons = screen.getAllByRole('button', { name: 'Sign out' });
-    await userEvent.press(buttons.at(-1));
+    await pressButton('Sign out');
     await screen.findByText(SIGNED_OUT_TITLE);
   }
 

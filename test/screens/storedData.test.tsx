@@ -125,7 +125,7 @@ test('signing out forgets the account’s phrases and keeps its draft', async ()
   await pressButton('Sign out');
   await screen.findByText('Sign out?');
 
-  await userEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  await pressButton('Sign out');
 
   await waitFor(async () => expect(JSON.stringify(await readSlices())).not.toMatch('pine cabin'));
   expect((await readSlices()).drafts[USER_ID].title).toBe('Saturday picnic');

@@ -49,8 +49,8 @@ function useSignInAfterExpiry(): void {
   useEffect(
     () =>
       queryClient.getMutationCache().subscribe((event) => {
-        const isFailure = event.type === 'updated' && event.action.type === 'error';
-        if (isFailure && hasErrorCode(event.mutation.state.error, 'unauthorized')) {
+        if (event.type !== 'updated' || event.mutation.meta?.isBackground) return;
+        if (event.action.type === 'error' && hasErrorCode(event.action.error, 'unauthorized')) {
           navigateToSignIn();
         }
       }),
