@@ -22,6 +22,16 @@ export function buildPublisherState(...records) {
   return { ownedItems: Object.fromEntries(entries) };
 }
 
+let clockSpy;
+afterEach(() => clockSpy?.mockRestore());
+
+/** Moves the clock of the app and of the fake server forward for the rest of the test. */
+export function advanceClock(minutes: number) {
+  clockSpy = jest
+    .spyOn(Date, 'now')
+    .mockImplementation(() => new Date().getTime() + minutes * 60_000);
+}
+
 /** Presses the last match, because an open sheet renders after the screen that it covers. */
 export async function pressButton(name: string | RegExp) {
   const buttons = await screen.findAllByRole('button', { name });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Item } from '@/services/generated/schema';
+import { playErrorHaptic } from '@/utils/haptics';
 
 import { ConfirmSheet } from './ConfirmSheet';
 import { useToast } from './Toast';
@@ -39,7 +40,8 @@ export function DeleteItemSheet({
       confirmLabel={t('myItems.delete.confirm')}
       isPending={deletion.isPending}
       error={deletion.error}
-      onConfirm={() => deletion.mutate(item.id, { onSuccess: handleSuccess })}
+      // The deletion can unmount this sheet, after which the callbacks of `mutate` would not run.
+      onConfirm={() => void deletion.mutateAsync(item.id).then(handleSuccess, playErrorHaptic)}
       onClose={onClose}
     />
   );

@@ -3,13 +3,10 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 
 import { buildTextSegment, getTimestampInHours } from '../factories';
 import { setIsOnline } from '../mocks/expoNetwork';
-import { createOwnerServer, pressButton } from '../ownerSetup';
+import { advanceClock, createOwnerServer, pressButton } from '../ownerSetup';
 import { renderApp } from '../renderApp';
 
-const FAILURE_TITLE = 'Your changes are safe on this phone';
-
-let clockSpy;
-afterEach(() => clockSpy?.mockRestore());
+const FAILURE_TITLE = 'Kept on this phone';
 
 async function renderBoardEditor(overrides = {}) {
   const { server, user, insertOwnItem } = createOwnerServer();
@@ -54,12 +51,6 @@ function dropNextResponse({ handlers }, operationId) {
     handleRequest(request);
     throw new Error('Network Error');
   };
-}
-
-function advanceClock(minutes) {
-  clockSpy = jest
-    .spyOn(Date, 'now')
-    .mockImplementation(() => new Date().getTime() + minutes * 60_000);
 }
 
 function waitForStoredEditCount(editCount) {

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { getTimestampInHours } from '../factories';
-import { buildPublisherState, createOwnerServer, pressButton } from '../ownerSetup';
+import { advanceClock, buildPublisherState, createOwnerServer, pressButton } from '../ownerSetup';
 import { renderApp } from '../renderApp';
 
 const url = '/my-items';
@@ -74,6 +74,25 @@ test('deletes an item after confirmation', async () => {
   await pressButton('Delete now');
 
   expect(await screen.findByText('Create your first item.')).toBeOnTheScreen();
+});
+
+test('deletes an item that a moderator removed', async () => {
+  await renderOneItem({ status: 'removed' });
+
+  await pressButton('Delete Picnic');
+  await pressButton('Delete now');
+
+  expect(await screen.findByText('Create your first item.')).toBeOnTheScreen();
+});
+
+test('a countdown tick does not re-render the rest of its row', async () => {
+  await renderOneItem({ expiresAt: getTimestampInHours(0.5) });
+  const titleProps = screen.getByText('Picnic').props;
+
+  advanceClock(10);
+
+  await screen.findByText('20 min left', {}, { timeout: 5000 });
+  expect(screen.getByText('Picnic').props).toBe(titleProps);
 });
 
 describe('listings', () => {

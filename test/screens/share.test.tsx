@@ -34,6 +34,24 @@ test('announces an item that was just published', async () => {
   expect(await screen.findByRole('heading', { name: 'It’s live' })).toBeOnTheScreen();
 });
 
+test('spells out a preset lifetime', async () => {
+  await renderShareScreen();
+
+  expect(await screen.findByText('Disappears in 24 hours')).toBeOnTheScreen();
+});
+
+test('lets a signed-out recipient pass the phrase on', async () => {
+  const { server } = createOwnerServer();
+  server.insertItem({ phrase: 'amber river maple' });
+  await renderApp({ server });
+  fireEvent.changeText(screen.getByLabelText('Key-phrase'), 'amber river maple');
+  await pressButton('Open');
+
+  await pressButton('Share');
+
+  expect(await screen.findByLabelText('Key-phrase: amber river maple')).toBeOnTheScreen();
+});
+
 test('encodes the item link in the QR code', async () => {
   await renderShareScreen();
 

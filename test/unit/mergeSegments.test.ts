@@ -54,6 +54,20 @@ test('does not take its own unconfirmed save for the edit of another phone', () 
   expect(listTexts(segments)).toEqual(['second', 'R']);
 });
 
+test('keeps one table when the phones edited different rows of it', () => {
+  const buildTable = (...values) => [
+    { id: 'a', type: 'table', rows: values.map((value) => ['', value]) },
+  ];
+
+  const segments = mergeVersions({
+    base: buildTable('1', '2'),
+    local: buildTable('L', '2'),
+    remote: buildTable('1', 'R'),
+  });
+
+  expect(segments).toEqual(buildTable('L', 'R'));
+});
+
 describe('for any two edits of one Board', () => {
   const base = parseSegments('a b c d e');
 

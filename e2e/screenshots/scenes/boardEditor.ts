@@ -1,5 +1,10 @@
-import { abortRequests, expect, stallRequests, startSignedIn } from '../../fixtures';
-import { publishHouseGuide, publishOldBoard, startInBoardEditor } from '../../fixtures/boards';
+import { abortRequests, expect, pickFiles, stallRequests, startSignedIn } from '../../fixtures';
+import {
+  publishHouseGuide,
+  publishOldBoard,
+  startInBoardEditor,
+  TRAIL_MAP_PDF,
+} from '../../fixtures/boards';
 import { defineScenes, type SceneContext } from '../defineScenes';
 
 const SAVE_PATH = /\/segments$/;
@@ -57,6 +62,17 @@ defineScenes('boardEditor', [
       await openEditor(context);
       await editText(context);
       await expect(context.page.getByText(context.t('boardEditor.failedTitle'))).toBeVisible();
+    },
+  },
+  {
+    name: 'Upload failed',
+    async reachState(context) {
+      await abortRequests(context.page, /^\/media$/);
+      await openEditor(context);
+      await pickFiles(context.page, () => pressButton(context, 'Add PDF'), [TRAIL_MAP_PDF]);
+      await expect(
+        context.page.getByText(context.t('boardEditor.status.uploadFailed')),
+      ).toBeVisible();
     },
   },
   { name: 'Conflict', isMainScreen: true, reachState: causeConflict },

@@ -1,5 +1,3 @@
-import { randomInt } from 'node:crypto';
-
 import { abortRequests, expect, stallRequests, startSignedIn } from '../../fixtures';
 import { defineScenes, type SceneContext } from '../defineScenes';
 
@@ -17,9 +15,10 @@ async function submitPhrase({ page, t }: SceneContext, phrase: string) {
   await page.getByRole('button', { name: t('share.verify.submit') }).click();
 }
 
-/** A live phrase is unique, and a scene runs once for each language and screen size. */
+/** A live phrase is unique, and a scene runs in English at two screen sizes. */
 async function showPhrase(context: SceneContext, phrase: string, options = {}, query = '') {
-  const uniquePhrase = `${phrase} ${randomInt(1000, 10_000)}`;
+  const uniquePhrase =
+    context.page.viewportSize().width < 390 ? phrase.replace(/\S+$/, 'meadow') : phrase;
   await openShareScreen(context, { phrase: uniquePhrase, ...options }, query);
   await submitPhrase(context, uniquePhrase);
   await expect(context.page.getByText(context.t('share.subtitle'))).toBeVisible();
@@ -31,10 +30,10 @@ defineScenes('share', [
     isMainScreen: true,
     reachState: (context) =>
       context.language === 'zh'
-        ? showPhrase(context, '山间 小路 清晨', { title: '周末徒步路线' }, '?published=1')
-        : showPhrase(context, 'amber river lantern', {}, '?published=1'),
+        ? showPhrase(context, '竹林 溪水 灯笼 清晨', { title: '周末徒步路线' }, '?published=1')
+        : showPhrase(context, 'amber river maple lantern', {}, '?published=1'),
   },
-  { name: 'Share again', reachState: (context) => showPhrase(context, 'quiet pine cabin') },
+  { name: 'Share again', reachState: (context) => showPhrase(context, 'misty harbour morning') },
   {
     name: 'Longest phrase and title',
     isMainScreen: true,

@@ -1,6 +1,8 @@
 import type { EditableSegment } from '@/store/editableSegment';
 import { isSameSegment } from '@/store/segmentComparison';
 
+import { mergeTableRows } from './mergeTableRows';
+
 interface SegmentVersions {
   /** The version that both phones started from. */
   base: EditableSegment[];
@@ -52,12 +54,16 @@ function mergeSegment(id: string, versions: SegmentVersions): EditableSegment[] 
   const changedLocal = local && !isSameSegment(local, base) ? [local] : [];
 
   if (remote && isSameSegment(local, remote)) return [remote];
+  if (base?.type === 'table' && local?.type === 'table' && remote?.type === 'table') {
+    const rows = mergeTableRows(base.rows, local.rows, remote.rows);
+    if (rows) return [{ ...remote, rows }];
+  }
   return [...changedRemote, ...changedLocal];
 }
 
 /**
  * Merges two phones' edits by segment id without losing either's content: an edit outweighs a
- * deletion, and a segment that both changed is kept twice. A local reordering decides the order.
+ * deletion, and irreconcilable versions are both kept. A local reordering decides the order.
  */
 export function mergeSegments(versions: SegmentVersions, createId: () => string): MergeResult {
   const localIds = listIds(versions.local);

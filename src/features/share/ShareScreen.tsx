@@ -1,11 +1,10 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NavigationBar } from '@/components/NavigationBar';
 import { Screen } from '@/components/Screen';
 import { TextButton } from '@/components/TextButton';
-import { navigateBack } from '@/utils/navigation';
 
 import { ShareContent } from './components/ShareContent';
 
@@ -19,7 +18,13 @@ export function ShareScreen(): ReactElement {
       {isJustPublished ? (
         <NavigationBar
           onBack={null}
-          actions={<TextButton label={t('common.done')} onPress={navigateBack} className="px-3" />}
+          actions={
+            <TextButton
+              label={t('common.done')}
+              onPress={() => router.dismissTo('/my-items')}
+              className="px-3"
+            />
+          }
         />
       ) : (
         <NavigationBar title={t('share.title')} />

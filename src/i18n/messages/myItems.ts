@@ -23,11 +23,12 @@ export const myItems = defineMessages({
     removed: 'Removed by a moderator',
     removedMessage: 'Nobody can open it any more.',
     actionsLabel: 'Actions for {{title}}',
+    deleteLabel: 'Delete {{title}}',
     shareAgain: 'Share again',
     request: {
       action: 'Request Discover listing',
       title: 'List on Discover',
-      message: 'Once a moderator approves it, anyone can read “{{title}}” without its key-phrase.',
+      message: 'Once approved, “{{title}}” is public: anyone can read it, no phrase needed.',
       submit: 'Send for review',
       success: 'Sent for review',
     },
@@ -43,6 +44,7 @@ export const myItems = defineMessages({
       title: { post: 'Delete this Post?', board: 'Delete this Board?' },
       message:
         '“{{title}}” disappears for everyone at once and its key-phrase stops working. This can’t be undone.',
+      removedMessage: '“{{title}}” is already closed to everyone. This takes it off your list.',
       confirm: 'Delete now',
       success: { post: 'Post deleted', board: 'Board deleted' },
     },
@@ -69,6 +71,7 @@ export const myItems = defineMessages({
     removed: '已被管理员移除',
     removedMessage: '任何人都无法再打开。',
     actionsLabel: '“{{title}}”的更多操作',
+    deleteLabel: '删除“{{title}}”',
     shareAgain: '再次分享',
     request: {
       action: '申请上“发现”',
@@ -87,6 +90,7 @@ export const myItems = defineMessages({
     delete: {
       title: { post: '删除这篇帖子？', board: '删除这个看板？' },
       message: '“{{title}}”会立即对所有人消失，口令随之失效。此操作无法撤销。',
+      removedMessage: '“{{title}}”已经无法打开，删除后也不再出现在你的列表中。',
       confirm: '立即删除',
       success: { post: '帖子已删除', board: '看板已删除' },
     },

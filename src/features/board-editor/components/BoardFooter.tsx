@@ -12,7 +12,7 @@ import { LIMITS } from '@/services/generated/constants';
 import type { Item } from '@/services/generated/schema';
 import { useBoardSaveState, useSaveBoardMutation } from '@/services/useBoards';
 import { BOARD_MAX_LIFETIME_DAYS, canExtendBoard } from '@/utils/boardLifetime';
-import { isTransientError } from '@/utils/requestError';
+import { hasErrorCode } from '@/utils/requestError';
 
 import type { SaveStatus } from '../useSaveStatus';
 import { ExtendSheet } from './ExtendSheet';
@@ -37,7 +37,9 @@ function SaveFailureBanner({ itemId }: { itemId: string }): ReactElement | null 
       color="warning"
       title={t('boardEditor.failedTitle')}
       message={
-        isTransientError(error) ? t('boardEditor.offlineMessage') : getErrorMessage(t, error)
+        hasErrorCode(error, 'network_error')
+          ? t('boardEditor.offlineMessage')
+          : getErrorMessage(t, error)
       }
       action={{ label: t('common.retry'), onPress: saveBoard }}
     />

@@ -29,6 +29,10 @@ export function ItemActions({ item, onClose }: ItemActionsProps): ReactElement {
     router.push(href);
   }
 
+  if (item.status === 'removed') {
+    const message = t('myItems.delete.removedMessage', { title: item.title });
+    return <DeleteItemSheet item={item} deletion={deletion} message={message} onClose={onClose} />;
+  }
   if (action === 'request') return <RequestListingSheet item={item} onClose={onClose} />;
   if (action === 'withdraw') return <WithdrawListingSheet item={item} onClose={onClose} />;
   if (action === 'delete') {

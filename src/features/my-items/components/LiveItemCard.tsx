@@ -27,19 +27,28 @@ interface LiveItemCardProps {
   onShowActions: (item: OwnedItem) => void;
 }
 
-function RemovedItemCard({ item }: { item: OwnedItem }): ReactElement {
+function RemovedItemCard({ item, onShowActions }: LiveItemCardProps): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <Card accessible className="gap-2.5 p-4">
-      <Text variant="bodyStrong" color="muted">
-        {item.title}
-      </Text>
-      <View className="flex-row flex-wrap gap-1.5">
-        <KindBadge kind={item.kind} />
-        <Badge icon="gavel" color="danger" label={t('myItems.removed')} />
+    <Card>
+      <View accessible className="gap-2.5 p-4">
+        <Text variant="bodyStrong" color="muted" className="pr-9">
+          {item.title}
+        </Text>
+        <View className="flex-row flex-wrap gap-1.5">
+          <KindBadge kind={item.kind} />
+          <Badge icon="gavel" color="danger" label={t('myItems.removed')} />
+        </View>
+        <InlineMessage message={t('myItems.removedMessage')} />
       </View>
-      <InlineMessage message={t('myItems.removedMessage')} />
+      <IconButton
+        icon="delete-outline"
+        color="muted"
+        label={t('myItems.deleteLabel', { title: item.title })}
+        onPress={() => onShowActions(item)}
+        className="absolute right-1.5 top-1.5"
+      />
     </Card>
   );
 }
@@ -50,7 +59,8 @@ export function LiveItemCard({ item, onShowActions }: LiveItemCardProps): ReactE
   const hasUnsavedChanges = useAppSelector((state) => selectHasUnsavedChanges(state, item.id));
   const { id, kind, title, listing } = item;
 
-  if (item.status === 'removed') return <RemovedItemCard item={item} />;
+  if (item.status === 'removed')
+    return <RemovedItemCard item={item} onShowActions={onShowActions} />;
 
   return (
     <Card>

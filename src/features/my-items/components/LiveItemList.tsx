@@ -9,19 +9,17 @@ import type { OwnedItem } from '@/services/generated/schema';
 import { useOwnedItemsQuery } from '@/services/useOwnedItems';
 import { useRefetchOnExpiry } from '@/services/useRefetchOnExpiry';
 import { useRefetchOnFocus } from '@/services/useRefetchOnFocus';
+import { useAppSelector } from '@/store/hooks';
 import { getRemainingMs } from '@/utils/serverClock';
 
 import { ItemActions } from './ItemActions';
 import { ItemListSkeleton } from './ItemListSkeleton';
 import { LiveItemCard } from './LiveItemCard';
 
-function isUnexpired({ expiresAt }: OwnedItem): boolean {
-  return getRemainingMs(expiresAt) > 0;
-}
-
 export function LiveItemList({ ownerId }: { ownerId: string }): ReactElement {
   const { t } = useTranslation();
   const query = useOwnedItemsQuery(ownerId);
+  const records = useAppSelector((state) => state.ownedItems);
   const [selectedItem, setSelectedItem] = useState<OwnedItem | null>(null);
   useRefetchOnFocus(query.refetch);
   useRefetchOnExpiry(query.data, query.refetch);
@@ -36,7 +34,8 @@ export function LiveItemList({ ownerId }: { ownerId: string }): ReactElement {
     <>
       <PagedList
         query={query}
-        isRowVisible={isUnexpired}
+        // A deleted item loses its record at once, before the list has been reloaded.
+        isRowVisible={({ id, expiresAt }) => id in records && getRemainingMs(expiresAt) > 0}
         skeleton={<ItemListSkeleton />}
         emptyState={emptyState}
         keyExtractor={(item) => item.id}
