@@ -32,8 +32,6 @@ export function advanceClock(minutes: number) {
     .mockImplementation(() => new Date().getTime() + minutes * 60_000);
 }
 
-/** Presses the last match, because an open sheet renders after the screen that it covers. */
 export async function pressButton(name: string | RegExp) {
-  const buttons = await screen.findAllByRole('button', { name });
-  await userEvent.press(buttons.at(-1));
+  await userEvent.press(await screen.findByRole('button', { name }));
 }

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import QRCode from 'react-native-qrcode-svg';
+
+import { QrCode } from '@/features/share/components/QrCode';
 
 import { buildPublisherState, createOwnerServer, pressButton } from '../ownerSetup';
 import { renderApp } from '../renderApp';
@@ -57,7 +58,9 @@ test('encodes the item link in the QR code', async () => {
 
   await screen.findByLabelText('Key-phrase: amber river maple');
 
-  expect(screen.UNSAFE_getByType(QRCode).props.value).toBe('sayso://open#amber%20river%20maple');
+  expect(screen.UNSAFE_getByType(QrCode.type).props.value).toBe(
+    'sayso://open#amber%20river%20maple',
+  );
 });
 
 test('omits the QR code for a phrase that is too long to scan', async () => {
@@ -65,7 +68,7 @@ test('omits the QR code for a phrase that is too long to scan', async () => {
 
   await screen.findByText('one');
 
-  expect(screen.UNSAFE_queryByType(QRCode)).toBeNull();
+  expect(screen.queryByLabelText('QR code that opens this item')).toBeNull();
 });
 
 test('copies the phrase alone, also while offline', async () => {

@@ -39,8 +39,11 @@ export const ownedItemHandlers: Handlers = {
     return buildPage(items, query.cursor);
   },
 
-  deleteItem(request) {
-    request.state.items.splice(request.state.items.indexOf(requireOwnedItem(request)), 1);
+  deleteItem({ state, account, params }) {
+    const { user } = requireAccount(account);
+    state.items = state.items.filter(
+      ({ item }) => item.id !== params.id || item.author.id !== user.id,
+    );
   },
 
   replaceSegments(request) {

@@ -2,20 +2,21 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { Text } from '@/components/Text';
 import { useGlowStyle } from '@/components/useGlowStyle';
-import { BRAND_GRADIENT, COLORS } from '@/constants/tokens';
+import { BRAND_GRADIENT } from '@/constants/tokens';
 import { createItemLink } from '@/utils/itemLink';
 import { countCharacters } from '@/utils/text';
+
+import { QrCode } from './QrCode';
 
 const LONG_PHRASE_LENGTH = 40;
 /** A longer link needs a larger code to keep its modules wide enough for a camera. */
 const LONG_LINK_LENGTH = 150;
-/** Above this length no camera resolves the code at a size that fits a phone. */
-const MAX_QR_LINK_LENGTH = 900;
+/** Above this length a code that fits a phone is too dense to scan reliably. */
+const MAX_QR_LINK_LENGTH = 600;
 const WORD_STAGGER_MS = 70;
 
 const styles = StyleSheet.create({
@@ -70,12 +71,7 @@ export function PhraseCard({ phrase, title, isAnimated }: PhraseCardProps): Reac
             aria-label={t('share.qrLabel')}
             className="rounded-[20px] bg-onFill p-4"
           >
-            <QRCode
-              value={link}
-              size={link.length > LONG_LINK_LENGTH ? 204 : 140}
-              ecl="L"
-              color={COLORS.light.foreground}
-            />
+            <QrCode value={link} size={link.length > LONG_LINK_LENGTH ? 196 : 140} />
           </View>
         )}
         <Text variant="rowStrong" color="onFill" className="max-w-full text-center">
