@@ -1,5 +1,3 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import { buildAuthor } from './factories';
 import { createFakeServer } from './fakeServer/createFakeServer';
 
@@ -30,8 +28,4 @@ export function advanceClock(minutes: number) {
   clockSpy = jest
     .spyOn(Date, 'now')
     .mockImplementation(() => new Date().getTime() + minutes * 60_000);
-}
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }

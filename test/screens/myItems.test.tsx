@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../accountForms';
 import { getTimestampInHours } from '../factories';
-import { advanceClock, buildPublisherState, createOwnerServer, pressButton } from '../ownerSetup';
+import { advanceClock, buildPublisherState, createOwnerServer } from '../ownerSetup';
 import { renderApp } from '../renderApp';
 
 const url = '/my-items';

@@ -3,7 +3,8 @@ import { setStringAsync } from 'expo-clipboard';
 
 import { QrCode } from '@/features/share/components/QrCode';
 
-import { buildPublisherState, createOwnerServer, pressButton } from '../ownerSetup';
+import { pressButton } from '../accountForms';
+import { buildPublisherState, createOwnerServer } from '../ownerSetup';
 import { renderApp } from '../renderApp';
 
 async function renderShareScreen({
