@@ -119,7 +119,7 @@ export function VideoSegmentView({ media, isVisible }: VideoSegmentViewProps): R
       {!hasStarted && media.durationSec !== null && (
         <View className="absolute bottom-3 right-3 rounded-full bg-black/70 px-2.5 py-1">
           <Text variant="caption" color="onFill">
-            {formatPlaybackTime(media.durationSec)}
+            {formatPlaybackTime(Math.max(1, media.durationSec))}
           </Text>
         </View>
       )}
