@@ -10,6 +10,7 @@ import { reports } from '../../src/models/reports.js';
 import { votes } from '../../src/models/votes.js';
 import type { SegmentInput } from '../../src/schemas/segments.js';
 import { uploadAttachment } from '../../src/services/attachmentUploads.js';
+import { buildListingCard } from '../../src/services/listingCards.js';
 import { publishItem } from '../../src/services/publishing.js';
 import { renderIllustration } from './illustrations/renderIllustration.js';
 import { renderPdf } from './renderPdf.js';
@@ -72,15 +73,14 @@ async function insertListing(
     listing.state === 'pending'
       ? {}
       : { reviewerId: users.admin.id, reviewedAt: addMinutes(publishedAt, 5) };
-  await db
-    .insert(listings)
-    .values({
-      ...listing,
-      ...review,
-      itemId,
-      language: users[owner].language,
-      requestedAt: publishedAt,
-    });
+  await db.insert(listings).values({
+    ...listing,
+    ...review,
+    ...(await buildListingCard(db, itemId)),
+    itemId,
+    language: users[owner].language,
+    requestedAt: publishedAt,
+  });
 }
 
 async function insertReactions(
@@ -102,15 +102,13 @@ async function insertReactions(
       .values({ itemId, authorId: users[author].id, text, createdAt })
       .returning();
     if (reportReason) {
-      await db
-        .insert(reports)
-        .values({
-          itemId,
-          commentId: comment?.id,
-          reporterKey: 'seed',
-          reason: reportReason,
-          createdAt,
-        });
+      await db.insert(reports).values({
+        itemId,
+        commentId: comment?.id,
+        reporterKey: 'seed',
+        reason: reportReason,
+        createdAt,
+      });
     }
   }
   for (const [index, report] of (item.reports ?? []).entries()) {
