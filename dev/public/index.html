@@ -26,6 +26,10 @@
       textarea {
         outline: none;
       }
+      /* Tailwind's reset greys an empty field, which axe reads as its placeholder's color. */
+      :placeholder-shown {
+        color: var(--placeholderTextColor) !important;
+      }
       /* A phone's multiline field grows with its text. */
       textarea {
         field-sizing: content;
