@@ -1,4 +1,5 @@
 import { expect, expectAccessible, startSignedIn, test } from './fixtures';
+import { pressButton } from './fixtures/controls';
 import { openViewer, publishPhotos } from './fixtures/viewer';
 
 const NOT_FOUND = 'Nothing found or expired.';
@@ -49,7 +50,7 @@ test('photos load as they scroll into view, not before', async ({ api, page }) =
 
 test('a full-screen photo swipes to the next', async ({ api, page }) => {
   await openViewer(page, (await publishPhotos(api, 2)).phrase);
-  await page.getByRole('button', { name: 'Photo 1 of 2' }).click();
+  await pressButton(page, 'Photo 1 of 2');
   await expect(page.getByText('1 of 2')).toBeVisible();
   await expectAccessible(page);
 
@@ -65,14 +66,14 @@ test('a signed-out comment leads to Sign in and back', async ({ api, page }) => 
   const item = await api.publishItem(await api.createVerifiedUser());
   const reader = await api.createVerifiedUser();
   await openViewer(page, item.phrase);
-  await page.getByRole('button', { name: 'Comment', exact: true }).click();
+  await pressButton(page, 'Comment');
 
-  await page.getByRole('button', { name: 'Sign in to comment' }).click();
+  await pressButton(page, 'Sign in to comment');
   await page.getByLabel('Email').fill(reader.email);
   await page.getByLabel('Password', { exact: true }).fill(reader.password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await pressButton(page, 'Sign in');
   await page.getByLabel('Your comment').fill('Found the key, thanks!');
-  await page.getByRole('button', { name: 'Send' }).click();
+  await pressButton(page, 'Send');
 
   await expect(page.getByLabel('Your comment')).toHaveValue('');
   await expect(page.getByText('Found the key, thanks!')).toBeVisible();
@@ -91,11 +92,11 @@ test('an upvote survives a restart', async ({ api, page }) => {
 
 test('a signed-out user reports an item', async ({ api, page }) => {
   await openViewer(page, (await api.publishItem(await api.createVerifiedUser())).phrase);
-  await page.getByRole('button', { name: 'Report' }).click();
+  await pressButton(page, 'Report');
   await page.getByRole('radio', { name: /Spam/ }).click();
   await expectAccessible(page);
 
-  await page.getByRole('button', { name: 'Send report' }).click();
+  await pressButton(page, 'Send report');
 
   await expect(page.getByText('Thanks. A moderator will take a look.')).toBeVisible();
 });
@@ -105,8 +106,8 @@ test('an admin’s removal clears a recipient’s open Viewer', async ({ api, pa
   await openViewer(page, item.phrase);
   await startSignedIn(otherPage, admin, `/items/${item.id}`);
 
-  await otherPage.getByRole('button', { name: 'More actions' }).click();
-  await otherPage.getByRole('button', { name: 'Remove' }).click();
+  await pressButton(otherPage, 'More actions');
+  await pressButton(otherPage, 'Remove');
   await otherPage
     .getByRole('dialog', { name: /^Remove/ })
     .getByRole('button', { name: 'Remove' })

@@ -33,7 +33,10 @@ export const recentPhrasesSlice = createSlice({
   reducers: {
     phraseOpened: (state, { payload: entry }: PayloadAction<RecentPhrase>) => {
       const { seenVersion } = findEntry(state, entry.itemId) ?? entry;
-      const otherEntries = state.filter(({ itemId }) => itemId !== entry.itemId);
+      // A phrase has one live item, so an older entry with the same phrase has ended.
+      const otherEntries = state.filter(
+        ({ itemId, phrase }) => itemId !== entry.itemId && phrase !== entry.phrase,
+      );
       return [{ ...entry, seenVersion }, ...otherEntries].slice(0, MAX_ENTRY_COUNT);
     },
     itemVersionSeen: (state, { payload }: PayloadAction<{ itemId: string; version: number }>) => {

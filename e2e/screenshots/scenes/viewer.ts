@@ -9,7 +9,7 @@ import { defineScenes, type Scene, type SceneContext } from '../defineScenes';
 const POST_PHRASE = 'blue river seven';
 const COMMENTS = /comments$/;
 
-function pressButton(page: Page, name: string | RegExp) {
+function pressTopmostButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).last().click();
 }
 
@@ -27,7 +27,7 @@ function definePostScene(name: string, act: Scene['reachState'], isMainScreen = 
 }
 
 function openComments({ page }: SceneContext) {
-  return pressButton(page, /comment|评论/i);
+  return pressTopmostButton(page, /comment|评论/i);
 }
 
 async function openOwnBoard({ page, api }: SceneContext) {
@@ -46,7 +46,11 @@ defineScenes('viewer', [
       openViewer(page, language === 'zh' ? '山间 小路 清晨' : 'quiet pine cabin', t),
   },
   definePostScene('Video, YouTube and PDF', ({ page }) => scrollToEnd(page), true),
-  definePostScene('Full-screen photo', ({ page }) => pressButton(page, /Photo 1|第 1 张/), true),
+  definePostScene(
+    'Full-screen photo',
+    ({ page }) => pressTopmostButton(page, /Photo 1|第 1 张/),
+    true,
+  ),
   {
     name: 'Updated',
     async reachState(context) {
@@ -128,20 +132,20 @@ defineScenes('viewer', [
     name: 'Owner menu',
     async reachState(context) {
       await openOwnBoard(context);
-      await pressButton(context.page, 'More actions');
+      await pressTopmostButton(context.page, 'More actions');
     },
   },
   definePostScene('Block', async ({ page }) => {
-    await pressButton(page, 'More actions');
-    await pressButton(page, /^Block /);
+    await pressTopmostButton(page, 'More actions');
+    await pressTopmostButton(page, /^Block /);
   }),
   definePostScene('Blocked', async ({ page }) => {
-    for (const name of ['More actions', /^Block /, /^Block$/]) await pressButton(page, name);
+    for (const name of ['More actions', /^Block /, /^Block$/]) await pressTopmostButton(page, name);
   }),
   definePostScene(
     'Report',
     async ({ page, t }) => {
-      await pressButton(page, t('interaction.report'));
+      await pressTopmostButton(page, t('interaction.report'));
       await page.getByRole('radio').first().click();
     },
     true,
@@ -157,7 +161,7 @@ defineScenes('viewer', [
   }),
   definePostScene('Comment menu', async (context) => {
     await openComments(context);
-    await pressButton(context.page, /^Actions for the comment/);
+    await pressTopmostButton(context.page, /^Actions for the comment/);
   }),
   {
     name: 'First comment failed',
@@ -167,10 +171,10 @@ defineScenes('viewer', [
       await openComments(context);
       await expect(page.getByText('No comments yet')).toBeVisible();
       await abortRequests(page, COMMENTS);
-      // Focusing a field of a sheet that is still rising would scroll the browser's page.
+      // A click waits for the sheet to stop rising. Focusing earlier would scroll the page.
       await page.getByLabel('Your comment').click();
       await page.getByLabel('Your comment').fill('Shout if the lockbox sticks.');
-      await pressButton(page, 'Send');
+      await pressTopmostButton(page, 'Send');
     },
   },
 ]);

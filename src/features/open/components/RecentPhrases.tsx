@@ -13,6 +13,7 @@ import { useTimeLeft } from '@/components/useTimeLeft';
 import { KIND_APPEARANCE } from '@/constants/icons';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import {
+  phraseOpened,
   recentPhrasesCleared,
   selectRecentPhrases,
   type RecentPhrase,
@@ -53,6 +54,11 @@ export function RecentPhrases(): ReactElement {
     storedEntries.filter(({ expiresAt }) => getRemainingMs(expiresAt) > 0);
   const entryCount = useClockValue(() => listLiveEntries().length);
 
+  function reopenEntry(entry: RecentPhrase): void {
+    router.push(`/items/${entry.itemId}`);
+    dispatch(phraseOpened({ ...entry, openedAt: new Date().toISOString() }));
+  }
+
   function clearEntries(): void {
     dispatch(recentPhrasesCleared());
     setIsConfirming(false);
@@ -74,7 +80,7 @@ export function RecentPhrases(): ReactElement {
             {...KIND_APPEARANCE[entry.kind]}
             title={entry.title}
             subtitle={<RecentPhraseDetail {...entry} />}
-            onPress={() => router.push(`/items/${entry.itemId}`)}
+            onPress={() => reopenEntry(entry)}
           />
         ))}
       </DividedCard>
