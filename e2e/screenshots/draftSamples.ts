@@ -1,6 +1,6 @@
+import type { SceneContext } from './defineScenes';
 import { DraftPage } from '../fixtures/drafts';
 import { createPhotoFile } from '../fixtures/sampleFiles';
-import type { SceneContext } from './defineScenes';
 
 export const SAMPLES = {
   en: {

@@ -1,9 +1,8 @@
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { addUnsavedWorkCleanup } from './addUnsavedWorkCleanup';
 import { draftDeleted } from './draftsSlice';
 import type { TableRow } from './editableSegment';
-import { itemBecameUnavailable, itemDeleted } from './itemActions';
-import { sessionEnded } from './sessionSlice';
 
 /** What the user has typed for one segment, valid or not. `id` is the segment's. */
 export type SegmentForm =
@@ -39,19 +38,10 @@ export const segmentFormsSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder
-      .addCase(sessionEnded, (state, { payload: { userId, reason } }) => {
-        if (reason !== 'account_deleted') return;
-        for (const [editorId, { ownerId }] of Object.entries(state)) {
-          if (ownerId === userId) delete state[editorId];
-        }
-      })
-      .addMatcher(
-        isAnyOf(draftDeleted, itemDeleted, itemBecameUnavailable),
-        (state, { payload: editorId }) => {
-          delete state[editorId];
-        },
-      );
+    addUnsavedWorkCleanup(builder);
+    builder.addCase(draftDeleted, (state, { payload: userId }) => {
+      delete state[userId];
+    });
   },
   selectors: { selectSegmentForm: (state, editorId: string) => state[editorId]?.form },
 });
