@@ -1,5 +1,5 @@
 import express, { type Express } from 'express';
-import helmet from 'helmet';
+import helmet, { type HelmetOptions } from 'helmet';
 
 import type { AppContext } from './core/context.js';
 import { AppError } from './core/errors.js';
@@ -33,6 +33,24 @@ export const ROUTES: Route[] = [
   ...healthRoutes,
 ];
 
+// The server returns no pages, so it omits the headers that only configure a page.
+const SECURITY_HEADERS: HelmetOptions = {
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: ["'self'"], scriptSrc: ["'none'"], frameAncestors: ["'none'"] },
+  },
+  // A media URL is its own credential, so any origin that holds one may display it.
+  crossOriginResourcePolicy: false,
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xFrameOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xPoweredBy: false,
+  xXssProtection: false,
+};
+
 export function createApp(context: AppContext): Express {
   const app = express();
   app.set('trust proxy', context.config.trustProxy);
@@ -40,8 +58,7 @@ export function createApp(context: AppContext): Express {
   app.disable('x-powered-by');
 
   app.use(createRequestLogger(context.logger));
-  // A media URL is its own credential, so any origin that holds one may display it.
-  app.use(helmet({ crossOriginResourcePolicy: false }));
+  app.use(helmet(SECURITY_HEADERS));
   app.use((_request, response, next) => {
     // No cache may keep an item past its expiry.
     response.setHeader('Cache-Control', 'no-store');

@@ -1,4 +1,4 @@
-import type { RequestListener } from 'node:http';
+import type { Express } from 'express';
 
 import type { AppContext } from './core/context.js';
 import { LIMITS } from './core/limits.js';
@@ -16,7 +16,7 @@ interface ServerOptions {
 /** Serves `app` and runs cleanup until a signal arrives. Resolves once the server is listening. */
 export async function runServer(
   context: AppContext,
-  app: RequestListener,
+  app: Express,
   { host, port, gracePeriodMs }: ServerOptions,
 ): Promise<void> {
   const server = await startHttpServer(app, { host, port });

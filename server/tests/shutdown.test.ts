@@ -1,11 +1,15 @@
 import { once } from 'node:events';
 
+import express from 'express';
 import { expect, test } from 'vitest';
 
 import { startHttpServer, stopHttpServer } from '../src/httpServer.js';
 
 async function startPendingRequest() {
-  const server = await startHttpServer(() => undefined, { host: '127.0.0.1', port: 0 });
+  const server = await startHttpServer(
+    express().use(() => undefined),
+    { host: '127.0.0.1', port: 0 },
+  );
   const result = fetch(`http://127.0.0.1:${server.address().port}`).then(
     (response) => response.text(),
     () => 'connection closed',

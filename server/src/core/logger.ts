@@ -1,7 +1,16 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
+import {
+  destination as createDestination,
+  pino,
+  type DestinationStream,
+  type LevelWithSilent,
+  type Logger,
+} from 'pino';
 
 export type { Logger };
+
+// One write for many lines. Pino flushes the rest at exit.
+const BUFFERED_OUTPUT = { sync: false, minLength: 8192, periodicFlush: 100 };
 
 /**
  * Copies known fields only. Drizzle puts the query parameters in its message, PostgreSQL puts row
@@ -22,5 +31,8 @@ export function serializeError(error: unknown): Record<string, unknown> {
 
 /** Log an error as `logger.error({ err }, 'message')`; without a message pino copies the error's. */
 export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
-  return pino({ level, serializers: { err: serializeError } }, destination);
+  return pino(
+    { level, serializers: { err: serializeError } },
+    destination ?? createDestination(BUFFERED_OUTPUT),
+  );
 }

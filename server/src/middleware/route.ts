@@ -43,8 +43,16 @@ export function bindRoute<Contract extends RouteContract>(
     contract,
     createHandler: (context) => async (request, response) => {
       const user = await authenticateRequest(context, request, contract.auth);
-      const parts = await parseRequest(request, response);
-      const input = { ...parts, user, request, response } as RouteInput<Contract>;
+      const { params, query, headers, body } = await parseRequest(request, response);
+      const input = {
+        params,
+        query,
+        headers,
+        body,
+        user,
+        request,
+        response,
+      } as RouteInput<Contract>;
       const output = await handleRequest(context, input);
 
       if (contract.isDownload) return;
