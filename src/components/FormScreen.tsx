@@ -1,24 +1,16 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
-
-import { SCREEN_PADDING } from '@/constants/tokens';
 
 import { ActionFooter } from './ActionFooter';
+import { FormBody } from './FormBody';
 import { NavigationBar } from './NavigationBar';
 import { RequestErrorBanner } from './RequestErrorBanner';
 import { Screen } from './Screen';
 import { Text } from './Text';
 
-// Room under the caret for the rest of the field and one line of error text.
-const FIELD_CLEARANCE = 48;
-
 interface FormScreenProps {
   title: string;
-  message: ReactNode;
+  message: string;
   /** A request failure that belongs to no single field. */
   error?: unknown;
   navigationActions?: ReactNode;
@@ -39,23 +31,11 @@ export function FormScreen({
   footerNote,
   children,
 }: FormScreenProps): ReactElement {
-  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const [footerHeight, setFooterHeight] = useState(0);
-
-  useEffect(() => {
-    if (error) scrollViewRef.current?.scrollTo({ y: 0 });
-  }, [error]);
-
   return (
     <Screen>
       <NavigationBar actions={navigationActions} />
-      <KeyboardAwareScrollView
-        ref={scrollViewRef}
-        bottomOffset={footerHeight + FIELD_CLEARANCE}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ gap: 14, padding: SCREEN_PADDING, paddingTop: 4 }}
-      >
-        <View className="gap-1.5 pb-1">
+      <FormBody error={error} footer={<ActionFooter note={footerNote}>{footer}</ActionFooter>}>
+        <View className="gap-1.5 py-1">
           <Text role="heading" variant="display">
             {title}
           </Text>
@@ -65,10 +45,7 @@ export function FormScreen({
         </View>
         {error ? <RequestErrorBanner error={error} /> : null}
         {children}
-      </KeyboardAwareScrollView>
-      <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
-        <ActionFooter note={footerNote}>{footer}</ActionFooter>
-      </View>
+      </FormBody>
     </Screen>
   );
 }
