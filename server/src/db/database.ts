@@ -29,6 +29,8 @@ export function createDatabase(databaseUrl: string, logger: Logger, poolSize?: n
   const pool = new pg.Pool({
     ...createConnectionConfig(databaseUrl),
     max: poolSize,
+    // A new connection costs a handshake and has to plan every prepared statement again.
+    idleTimeoutMillis: 0,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
     // Ends a query whose server no longer answers and so cannot apply statement_timeout.

@@ -3,6 +3,7 @@ import { randomUUID, webcrypto } from 'node:crypto';
 import { addHours } from 'date-fns/addHours';
 import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
 
 import type { AuthenticatedUser } from '../core/authenticatedUser.js';
 import type { AppConfig, AppContext } from '../core/context.js';
@@ -16,6 +17,18 @@ import type { Session } from '../schemas/auth.js';
 import { toUser } from './users.js';
 
 const ALGORITHM = 'HS256';
+const CLAIMS_CACHE_SIZE = 5000;
+
+interface TokenClaims {
+  sid: string;
+  exp: number;
+}
+
+// jose verifies on the thread pool, behind image and password work. Only the signature check is
+// cached: the expiry and the session are checked on every request.
+const getClaimsCache = memoizeByObject(
+  (_config: AppConfig) => new LRUCache<string, TokenClaims>({ max: CLAIMS_CACHE_SIZE }),
+);
 
 // jose imports a raw key again on every call.
 const getSigningKey = memoizeByObject(({ jwtKey }: AppConfig) =>
@@ -78,16 +91,28 @@ export async function endUserSessions(
   await executor.delete(sessions).where(and(eq(sessions.userId, userId), isOtherSession));
 }
 
+async function verifyToken(
+  { config, clock }: AppContext,
+  token: string,
+): Promise<TokenClaims | null> {
+  const cachedClaims = getClaimsCache(config).get(token);
+  if (cachedClaims) return cachedClaims.exp * 1000 > clock.now().getTime() ? cachedClaims : null;
+
+  const verified = await jwtVerify<TokenClaims>(token, await getSigningKey(config), {
+    algorithms: [ALGORITHM],
+    currentDate: clock.now(),
+  }).catch(() => null);
+  if (verified) getClaimsCache(config).set(token, verified.payload);
+  return verified?.payload ?? null;
+}
+
 /** Returns null for an invalid, expired or revoked token. The token's `role` claim is ignored. */
 export async function findSessionUser(
   context: AppContext,
   token: string,
 ): Promise<AuthenticatedUser | null> {
-  const verified = await jwtVerify(token, await getSigningKey(context.config), {
-    algorithms: [ALGORITHM],
-    currentDate: context.clock.now(),
-  }).catch(() => null);
-  if (!verified) return null;
-  const [user] = await getSessionUserQuery(context.db).execute({ sessionId: verified.payload.sid });
+  const claims = await verifyToken(context, token);
+  if (!claims) return null;
+  const [user] = await getSessionUserQuery(context.db).execute({ sessionId: claims.sid });
   return user ?? null;
 }
