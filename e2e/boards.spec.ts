@@ -6,12 +6,13 @@ import {
   startInBoardEditor,
   TRAIL_MAP_PDF,
 } from './fixtures/boards';
+import { pressButton } from './fixtures/controls';
 import { ageItem } from './fixtures/database';
 
 async function openPhrase(page, phrase) {
   await page.goto('/');
   await page.getByRole('textbox', { name: 'Key-phrase' }).fill(phrase);
-  await page.getByRole('button', { name: 'Open', exact: true }).click();
+  await pressButton(page, 'Open');
 }
 
 test('a segment that the host deletes disappears for a guest, marked "Updated"', async ({
@@ -26,8 +27,8 @@ test('a segment that the host deletes disappears for a guest, marked "Updated"',
   await startSignedIn(page, host, '/my-items');
 
   await page.getByText(board.title).click();
-  await page.getByRole('button', { name: 'Delete Text, part 1' }).click();
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await pressButton(page, 'Delete Text, part 1');
+  await pressButton(page, 'Delete');
 
   await expect(guestPage.getByText('Updated', { exact: true })).toBeVisible();
   await expect(guestPage.getByText('The key is in the lockbox')).toBeHidden();
@@ -41,18 +42,18 @@ test('a host publishes a house guide and keeps its Wi-Fi table up to date', asyn
 }) => {
   await startSignedIn(page, await api.createVerifiedUser(), '/create');
   await page.getByText('Keep it up to date').click();
-  await page.getByRole('button', { name: 'Add table' }).click();
+  await pressButton(page, 'Add table');
   await page.getByLabel('Row 2 label').fill('Password');
   await page.getByLabel('Row 2 value').fill('loon-paddle-42');
   await page.getByLabel('Row 1 label').fill('Wi-Fi');
   await page.getByLabel('Row 1 value').fill('Lakeside-5G');
-  await page.getByRole('button', { name: 'Done' }).click();
-  await page.getByRole('button', { name: 'Next' }).click();
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Next');
   await page.getByRole('textbox', { name: 'Title' }).fill('House guide');
   const phrase = await page.getByRole('textbox', { name: 'Key-phrase' }).inputValue();
-  await page.getByRole('button', { name: 'Publish' }).click();
+  await pressButton(page, 'Publish');
   await expect(page.getByRole('heading', { name: 'It’s live' })).toBeVisible();
-  await page.getByRole('button', { name: 'Done' }).click();
+  await pressButton(page, 'Done');
   await openPhrase(guestPage, phrase);
   await expect(guestPage.getByText('loon-paddle-42')).toBeVisible();
 
@@ -84,7 +85,7 @@ test('extending a 28-day-old Board by 7 days stops at 30 days and disables Exten
   const board = await publishOldBoard(api, host);
   await startInBoardEditor(page, host, board);
 
-  await page.getByRole('button', { name: 'Extend' }).click();
+  await pressButton(page, 'Extend');
   await page.getByRole('radio', { name: /\+7 days.*Stops at day 30/ }).click();
   await expectAccessible(page);
   await page.getByRole('dialog').getByRole('button', { name: 'Extend' }).click();
@@ -127,16 +128,16 @@ test('edits from two phones are both kept', async ({ page, otherPage, api }) => 
   const otherSave = otherPage.waitForResponse(
     (response) => response.request().method() === 'PATCH',
   );
-  await otherPage.getByRole('button', { name: 'Done' }).click();
+  await pressButton(otherPage, 'Done');
   await otherSave;
 
   await changeWifiPassword(page, 'heron-canoe-7');
   await expect(page.getByText('Changed on another phone')).toBeVisible();
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'Apply my changes' }).click();
+  await pressButton(page, 'Apply my changes');
 
   await expect(page.getByText('All changes saved')).toBeVisible();
-  await page.getByRole('button', { name: 'View', exact: true }).click();
+  await pressButton(page, 'View');
   await expect(page.getByText('heron-canoe-7')).toBeVisible();
   await expect(page.getByText('The key is under the mat.').last()).toBeVisible();
 });
@@ -151,14 +152,14 @@ test('a creator shares again from a second phone by typing the phrase once', asy
   await expect(page.getByText('am•••')).toBeVisible();
   await expectAccessible(page);
 
-  await page.getByRole('button', { name: `Actions for ${post.title}` }).click();
-  await page.getByRole('button', { name: 'Share again' }).click();
+  await pressButton(page, `Actions for ${post.title}`);
+  await pressButton(page, 'Share again');
   await expect(page.getByText('It starts with “am”.')).toBeVisible();
   await page.getByRole('textbox', { name: 'Key-phrase' }).fill(post.phrase.toUpperCase());
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await pressButton(page, 'Continue');
 
   await expect(page.getByLabel(`Key-phrase: ${post.phrase}`)).toBeVisible();
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Back');
   await expect(page.getByText(post.phrase)).toBeVisible();
 });

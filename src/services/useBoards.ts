@@ -65,6 +65,7 @@ export function useSaveBoardMutation(itemId: string): UseMutationResult<void, Er
   return useMutation({
     mutationKey: getSaveMutationKey(itemId),
     scope: { id: itemId },
+    meta: { isBackground: true },
     mutationFn: () => saveBoardEdit({ api, store, cacheItem }, itemId),
     onError: (error) => {
       if (hasErrorCode(error, 'media_unavailable')) {

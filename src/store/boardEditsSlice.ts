@@ -2,11 +2,10 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Item } from '@/services/generated/schema';
 
+import { addUnsavedWorkCleanup } from './addUnsavedWorkCleanup';
 import { toEditableSegment, type EditableSegment } from './editableSegment';
-import { itemDeleted, itemReceived } from './itemActions';
-import { ownedItemsListed, ownedItemsUnlisted } from './ownedItemsSlice';
+import { itemReceived } from './itemActions';
 import { areSameSegments, isSameSegment } from './segmentComparison';
-import { sessionEnded } from './sessionSlice';
 
 interface BoardSnapshot {
   version: number;
@@ -77,39 +76,21 @@ export const boardEditsSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder
-      .addCase(itemReceived, (state, { payload: item }) => {
-        const edit = state[item.id];
-        if (!edit || item.version <= (edit.remote ?? edit.base).version) return;
+    builder.addCase(itemReceived, (state, { payload: item }) => {
+      const edit = state[item.id];
+      if (!edit || item.version <= (edit.remote ?? edit.base).version) return;
 
-        const received = createSnapshot(item);
-        const hasOnlyOwnChanges = [edit.sentSegments, edit.base.segments, edit.segments].some(
-          (segments) => segments && areSameSegments(segments, received.segments),
-        );
-        if (hasOnlyOwnChanges) {
-          rebaseEdit(edit, received, edit.segments);
-        } else {
-          edit.remote = received;
-        }
-      })
-      .addCase(itemDeleted, (state, { payload: itemId }) => {
-        delete state[itemId];
-      })
-      // Only the owner's list proves that a Board is gone: an expired token also reads a 404.
-      .addCase(ownedItemsUnlisted, (state, { payload: { itemIds } }) => {
-        for (const itemId of itemIds) delete state[itemId];
-      })
-      .addCase(ownedItemsListed, (state, { payload: { items } }) => {
-        for (const { id, status } of items) {
-          if (status === 'removed') delete state[id];
-        }
-      })
-      .addCase(sessionEnded, (state, { payload: { userId, reason } }) => {
-        if (reason !== 'account_deleted') return;
-        for (const [itemId, { ownerId }] of Object.entries(state)) {
-          if (ownerId === userId) delete state[itemId];
-        }
-      });
+      const received = createSnapshot(item);
+      const hasOnlyOwnChanges = [edit.sentSegments, edit.base.segments, edit.segments].some(
+        (segments) => segments && areSameSegments(segments, received.segments),
+      );
+      if (hasOnlyOwnChanges) {
+        rebaseEdit(edit, received, edit.segments);
+      } else {
+        edit.remote = received;
+      }
+    });
+    addUnsavedWorkCleanup(builder);
   },
   selectors: {
     selectBoardEdit: (state, itemId: string) => state[itemId],

@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '../accountForms';
 import { buildTextSegment, getTimestampInHours } from '../factories';
 import { setIsOnline } from '../mocks/expoNetwork';
 import { advanceClock, createOwnerServer } from '../ownerSetup';
 import { renderApp } from '../renderApp';
+import { pressButton } from '../userActions';
 
 const FAILURE_TITLE = 'Kept on this phone';
 

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '../accountForms';
 import { getTimestampInHours } from '../factories';
 import { advanceClock, buildPublisherState, createOwnerServer } from '../ownerSetup';
 import { renderApp } from '../renderApp';
+import { pressButton } from '../userActions';
 
 const url = '/my-items';
 

@@ -3,9 +3,9 @@ import { setStringAsync } from 'expo-clipboard';
 
 import { QrCode } from '@/features/share/components/QrCode';
 
-import { pressButton } from '../accountForms';
 import { buildPublisherState, createOwnerServer } from '../ownerSetup';
 import { renderApp } from '../renderApp';
+import { pressButton } from '../userActions';
 
 async function renderShareScreen({
   phrase = 'amber river maple',

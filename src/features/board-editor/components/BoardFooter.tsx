@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionFooter } from '@/components/ActionFooter';
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { formatDateTime } from '@/i18n/formatTime';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
@@ -16,6 +15,7 @@ import { hasErrorCode } from '@/utils/requestError';
 
 import type { SaveStatus } from '../useSaveStatus';
 import { ExtendSheet } from './ExtendSheet';
+import { FooterBanner } from './FooterBanner';
 
 interface BoardFooterProps {
   itemId: string;
@@ -32,7 +32,7 @@ function SaveFailureBanner({ itemId }: { itemId: string }): ReactElement | null 
   if (!error) return null;
 
   return (
-    <Banner
+    <FooterBanner
       icon="cloud-off"
       color="warning"
       title={t('boardEditor.failedTitle')}
@@ -66,7 +66,7 @@ export function BoardFooter({
     <ActionFooter note={limitNote}>
       {(status === 'failed' || status === 'saving') && <SaveFailureBanner itemId={itemId} />}
       {status === 'tooManySegments' && (
-        <Banner
+        <FooterBanner
           icon="error-outline"
           color="danger"
           message={t('boardEditor.tooManySegments', {

@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionFooter } from '@/components/ActionFooter';
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { TextButton } from '@/components/TextButton';
@@ -11,6 +10,7 @@ import { boardEditEnded, boardEditMerged, selectBoardEdit } from '@/store/boardE
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 import { mergeSegments } from '../mergeSegments';
+import { FooterBanner } from './FooterBanner';
 
 interface ConflictFooterProps {
   itemId: string;
@@ -40,7 +40,7 @@ export function ConflictFooter({ itemId, onMerged }: ConflictFooterProps): React
 
   return (
     <ActionFooter>
-      <Banner
+      <FooterBanner
         icon="sync-problem"
         color="warning"
         title={t('boardEditor.conflict.title')}
