@@ -28,13 +28,20 @@ interface PhraseCardProps {
   phrase: string;
   title: string;
   isAnimated: boolean;
+  isCompact: boolean;
 }
 
-export function PhraseCard({ phrase, title, isAnimated }: PhraseCardProps): ReactElement {
+export function PhraseCard({
+  phrase,
+  title,
+  isAnimated,
+  isCompact,
+}: PhraseCardProps): ReactElement {
   const { t } = useTranslation();
   const glowStyle = useGlowStyle();
   const link = createItemLink(phrase);
-  const wordVariant = countCharacters(phrase) > LONG_PHRASE_LENGTH ? 'heading' : 'title';
+  const wordVariant =
+    isCompact || countCharacters(phrase) > LONG_PHRASE_LENGTH ? 'heading' : 'title';
 
   return (
     <View className="rounded-[28px]" style={glowStyle}>

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { ActionFooter } from '@/components/ActionFooter';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
-import { IconTile } from '@/components/IconTile';
 import { RequestErrorBanner } from '@/components/RequestErrorBanner';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Text } from '@/components/Text';
@@ -54,12 +53,8 @@ export function PhraseForm({ itemId, title, phraseHint }: PhraseFormProps): Reac
   return (
     <>
       <ScreenScrollView>
-        <IconTile icon="key" size={52} />
         <Text role="heading" variant="title">
           {t('share.verify.title')}
-        </Text>
-        <Text variant="row" color="muted">
-          {t('share.verify.message', { title })}
         </Text>
         <FormTextField
           {...VERBATIM_INPUT_PROPS}
@@ -73,6 +68,7 @@ export function PhraseForm({ itemId, title, phraseHint }: PhraseFormProps): Reac
               </Text>
             )
           }
+          placeholder={phraseHint ? `${phraseHint}…` : undefined}
           autoFocus
           returnKeyType="go"
           onSubmitEditing={submitForm}
@@ -80,6 +76,9 @@ export function PhraseForm({ itemId, title, phraseHint }: PhraseFormProps): Reac
         {error && !hasErrorCode(error, 'not_found', 'rate_limited') && (
           <RequestErrorBanner error={error} onRetry={submitForm} />
         )}
+        <Text variant="row" color="muted">
+          {t('share.verify.message', { title })}
+        </Text>
       </ScreenScrollView>
       <ActionFooter note={cooldownNote}>
         <Button

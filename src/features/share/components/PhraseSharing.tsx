@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ActionFooter } from '@/components/ActionFooter';
 import { Button } from '@/components/Button';
@@ -17,6 +17,9 @@ import { ExpiryCard } from './ExpiryCard';
 import { PhraseCard } from './PhraseCard';
 import { PublishedHeading } from './PublishedHeading';
 
+/** On a shorter screen the full-size heading and words would push the QR code out of view. */
+const MIN_FULL_SIZE_HEIGHT = 700;
+
 interface PhraseSharingProps {
   item: Pick<Item, 'title' | 'expiresAt'>;
   phrase: string;
@@ -27,6 +30,7 @@ export function PhraseSharing({ item, phrase, isJustPublished }: PhraseSharingPr
   const { t, i18n } = useTranslation();
   const { shareText } = useDependencies();
   const { showSuccess, showError } = useToast();
+  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
   const { title, expiresAt } = item;
   const showFailure = (): void => showError(t('errors.unknown'));
 
@@ -44,12 +48,17 @@ export function PhraseSharing({ item, phrase, isJustPublished }: PhraseSharingPr
     <>
       <ScreenScrollView>
         <View className="items-center gap-1">
-          {isJustPublished && <PublishedHeading />}
+          {isJustPublished && <PublishedHeading isCompact={isCompact} />}
           <Text variant="row" color="muted" className="text-center">
             {t('share.subtitle')}
           </Text>
         </View>
-        <PhraseCard phrase={phrase} title={title} isAnimated={isJustPublished} />
+        <PhraseCard
+          phrase={phrase}
+          title={title}
+          isAnimated={isJustPublished}
+          isCompact={isCompact}
+        />
         <ExpiryCard expiresAt={expiresAt} />
       </ScreenScrollView>
       <ActionFooter>
