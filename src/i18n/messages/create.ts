@@ -15,7 +15,7 @@ export const create = defineMessages({
       post: 'Publish it once',
       board: 'Keep it up to date',
       trait: {
-        fixed: 'Stays exactly as you published it',
+        fixed: 'Stays as you published it',
         shortLived: 'Lasts up to 7 days',
         listable: 'Can be listed on Discover',
         live: 'Everyone sees your edits live',
@@ -25,8 +25,8 @@ export const create = defineMessages({
     },
     resume: {
       heading: 'You have a draft',
-      summary_one: '{{count}} part · Saved on this phone',
-      summary_other: '{{count}} parts · Saved on this phone',
+      summary_one: '{{count}} part · On this phone',
+      summary_other: '{{count}} parts · On this phone',
       continue: 'Continue draft',
       kindLabel: 'Publish it as',
       discard: 'Discard and start over',

@@ -8,7 +8,6 @@ import { Text } from '@/components/Text';
 import type { FileSegment } from '@/store/editableSegment';
 import { useAppDispatch } from '@/store/hooks';
 import { uploadFailed, uploadsRetried } from '@/store/uploadsSlice';
-import { formatBytes } from '@/utils/formatBytes';
 
 import type { SegmentDescription } from './describeSegment';
 import { FailedUploadContent } from './FailedUploadContent';
@@ -31,7 +30,7 @@ export function FileRowContent({
 }: FileRowContentProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { path, bytes } = segment.file;
+  const { path } = segment.file;
   const upload = useUploadState(path);
   const isPending = upload.status === 'uploading' || upload.status === 'queued';
   const fraction = upload.status === 'uploading' ? upload.fraction : 0;
@@ -40,10 +39,7 @@ export function FileRowContent({
     if (upload.status === 'queued') return t('segmentEditor.upload.queued');
     if (upload.status !== 'uploading') return summary;
     if (fraction === 1) return t('segmentEditor.upload.processing');
-    return t('segmentEditor.upload.progress', {
-      percent: Math.round(fraction * 100),
-      size: formatBytes(bytes),
-    });
+    return t('segmentEditor.upload.progress', { percent: Math.round(fraction * 100) });
   }
 
   return (
