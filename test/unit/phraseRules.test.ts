@@ -27,6 +27,7 @@ test.each([
   'my old cat',
   'Happy Birthday, dear Anna',
   'ha ha ha ha',
+  'lakeside lakeside lakeside',
   '1 2 3 4 5 6',
   '祝你生日快乐每一天',
 ])('warns about %s', (phrase) => {

@@ -71,10 +71,12 @@ export function isValidPhrase(phrase: string): boolean {
 /** Whether the phrase is short, repetitive or common enough for a stranger to guess. */
 export function isWeakPhrase(phrase: string): boolean {
   const { text, length, wordCount } = measurePhrase(phrase);
+  const words = text.split(' ');
   const letters = text.replace(/[\s,.!?'’_-]/g, '');
 
   return (
     (wordCount < STRONG_WORD_COUNT && length < STRONG_LENGTH) ||
+    new Set(words).size <= words.length / 2 ||
     new Set(letters).size < MIN_DISTINCT_CHARACTER_COUNT ||
     COMMON_FRAGMENTS.some((fragment) => letters.includes(fragment))
   );

@@ -46,8 +46,7 @@ export const segmentEditor = defineMessages({
       confirm: 'Discard',
     },
     problem: {
-      textTooLong:
-        'Text holds {{limits.textMaxLength}} characters. Shorten it, or split it in two.',
+      textTooLong: 'Text holds {{limits.textMaxLength}} characters. Split it in two.',
       cellTooLong: 'A cell holds {{limits.tableCellMaxLength}} characters.',
       invalidLink: 'Not a valid YouTube link.',
     },
