@@ -20,7 +20,7 @@ async function signIn(page: Page, { email, password }: { email: string; password
 
 async function deleteAccount(page: Page) {
   await pressButton(page, 'Delete account');
-  await fillField(page, 'Type DELETE to confirm', 'DELETE');
+  await fillField(page, 'Type “DELETE” to confirm', 'DELETE');
   await expectAccessible(page);
   await pressButton(page, 'Delete my account');
   await expect(page.getByRole('tab', { name: 'Open' })).toHaveAttribute('aria-selected', 'true');

@@ -218,7 +218,7 @@ test('deletes the files of a deleted account', async () => {
     segments: [buildPdf()],
   });
 
-  await enterText('Type DELETE to confirm', 'DELETE');
+  await enterText('Type “DELETE” to confirm', 'DELETE');
   await pressButton(/^Delete/);
 
   await waitFor(() => expect(dependencies.draftFiles.listPaths()).toEqual([]));

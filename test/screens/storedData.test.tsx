@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildAuthor } from '../factories';
 import { createFakeDraftFiles } from '../fakes/createFakeDraftFiles';
 import { createFakeServer } from '../fakeServer/createFakeServer';
+import { setIsOnline } from '../mocks/expoNetwork';
 import { renderApp } from '../renderApp';
 import { BOARD_ID, DRAFT_FILE_PATH, STORED_RELEASE_1, USER_ID } from '../storedRelease1';
 import { fillFields, pressButton } from '../userActions';
@@ -131,10 +132,22 @@ test('signing out forgets the account’s phrases and keeps its draft', async ()
   expect((await readSlices()).drafts[USER_ID].title).toBe('Saturday picnic');
 });
 
+test('a pending Board edit that the server refuses does not interrupt a reader', async () => {
+  const { server, dependencies } = await renderStoredApp('/', { isOffline: true });
+  server.failNextRequest('replaceSegments', 401, 'unauthorized');
+
+  server.setOffline(false);
+  act(() => setIsOnline(false));
+  act(() => setIsOnline(true));
+
+  await waitFor(async () => expect(await dependencies.tokenStorage.getToken()).toBeNull());
+  expect(screen).toHavePathname('/');
+});
+
 describe('account deletion', () => {
   async function submitDeletion(confirmation: string) {
     await pressButton('Delete account');
-    fillFields({ 'Type DELETE to confirm': confirmation });
+    fillFields({ 'Type “DELETE” to confirm': confirmation });
     await pressButton('Delete my account');
   }
 

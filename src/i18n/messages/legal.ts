@@ -63,7 +63,7 @@ export const legal = defineMessages({
       },
       ending: {
         title: 'Leaving',
-        body: 'You can delete an item at any time in My items, and your whole account in Profile.',
+        body: 'You can delete an item at any time in My items, and your whole account in Profile. A suspended account can’t sign in, so write to us instead.',
       },
     },
   },
@@ -127,7 +127,7 @@ export const legal = defineMessages({
       },
       ending: {
         title: '停止使用',
-        body: '你可以随时在“我的内容”中删除内容，或在“我”中删除整个账号。',
+        body: '你可以随时在“我的内容”中删除内容，或在“我”中删除整个账号。被停用的账号无法登录，请改为写信联系我们。',
       },
     },
   },

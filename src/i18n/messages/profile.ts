@@ -59,13 +59,13 @@ export const profile = defineMessages({
       },
       profile: {
         title: 'Your profile',
-        detail: 'With your votes and comments.',
+        detail: 'With votes and comments.',
       },
       phone: {
         title: 'Your data on this phone',
         detail: 'Drafts, edits and phrases.',
       },
-      label: 'Type {{keyword}} to confirm',
+      label: 'Type “{{keyword}}” to confirm',
       note: 'Type {{keyword}} in the field to continue.',
       submit: 'Delete my account',
       done: 'Account deleted',

@@ -11,6 +11,8 @@ const INPUT_STYLE: TextStyle = {
   fontFamily: FONT_FAMILIES.semibold,
   fontSize: 26,
   letterSpacing: 8,
+  paddingTop: 8,
+  paddingBottom: 8,
   textAlign: 'center',
 };
 
