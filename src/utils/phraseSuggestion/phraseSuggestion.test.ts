@@ -4,7 +4,6 @@ import { suggestPhrase } from '.';
 import { CHINESE_WORDS } from './wordListChinese';
 import { ENGLISH_WORDS } from './wordListEnglish';
 
-
 function queueRandomValues(values: number[]) {
   for (const value of values) {
     jest.mocked(getRandomValues).mockReturnValueOnce(Uint32Array.of(value));
