@@ -109,15 +109,13 @@ test('deletes stale codes, sessions and counters', async () => {
   const server = await createTestServer();
   const user = await insertUser(server);
   const now = server.clock.now();
-  await server.db
-    .insert(emailCodes)
-    .values({
-      userId: user.id,
-      purpose: 'verify',
-      codeHash: 'hash',
-      createdAt: now,
-      expiresAt: now,
-    });
+  await server.db.insert(emailCodes).values({
+    userId: user.id,
+    purpose: 'verify',
+    codeHash: 'hash',
+    createdAt: now,
+    expiresAt: now,
+  });
   await lookUpPhrase(server, 'wrong guess').expect(404);
   server.clock.advanceTime({ years: 2 });
 

@@ -85,14 +85,12 @@ test('an admin cannot read an item that is neither submitted nor reported', asyn
 test('an admin reads a reported item without its token', async () => {
   const server = await createTestServer();
   const { post } = await insertPost(server);
-  await server.db
-    .insert(reports)
-    .values({
-      itemId: post.id,
-      reporterKey: 'device',
-      reason: 'spam',
-      createdAt: server.clock.now(),
-    });
+  await server.db.insert(reports).values({
+    itemId: post.id,
+    reporterKey: 'device',
+    reason: 'spam',
+    createdAt: server.clock.now(),
+  });
 
   const response = await getItemAs(server, await insertUser(server, { role: 'admin' }), post);
 
