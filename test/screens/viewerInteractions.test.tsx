@@ -3,15 +3,12 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 import { buildAuthor } from '../factories';
 import { createFakeServer, FAKE_PASSWORD } from '../fakeServer/createFakeServer';
 import { renderApp } from '../renderApp';
+import { pressButton } from '../userActions';
 import { buildComment, renderViewer } from '../viewerFixtures';
 
 function renderSignedIn(item = {}, userOverrides = {}) {
   const server = createFakeServer();
   return renderViewer(item, { server, user: server.insertUser(userOverrides) });
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function typeComment(text: string) {

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ActionFooter } from '@/components/ActionFooter';
 import type { Item } from '@/services/generated/schema';
@@ -12,8 +12,13 @@ import { InteractionPill } from './InteractionPill';
 import { ReportSheet } from './ReportSheet';
 import { VoteButton } from './VoteButton';
 
+// Below this width, in points at the default text size, three full labels do not fit on one line.
+const FULL_LABELS_MIN_WIDTH = 375;
+
 export function InteractionBar({ item }: { item: Item }): ReactElement {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < FULL_LABELS_MIN_WIDTH;
   const isOwner = useCurrentUser()?.id === item.author.id;
   const [requestedSheet, setRequestedSheet] = useState<'comments' | 'report' | null>(null);
   // A sheet covers every screen, so it steps aside for Sign in and returns afterwards.
@@ -32,7 +37,8 @@ export function InteractionBar({ item }: { item: Item }): ReactElement {
           {item.commentsEnabled && (
             <InteractionPill
               icon="chat-bubble-outline"
-              label={commentsLabel}
+              aria-label={commentsLabel}
+              label={isCompact ? String(item.commentCount) : commentsLabel}
               onPress={() => setRequestedSheet('comments')}
             />
           )}

@@ -20,8 +20,8 @@ import { InteractionBar } from './InteractionBar';
 import { ItemActions } from './ItemActions';
 import { ViewerHeader } from './ViewerHeader';
 
-// The height of the badges and the first line of the title.
-const HEADER_SCROLL_OFFSET = 64;
+// Past this offset the badges have left the screen.
+const BADGES_SCROLL_OFFSET = 16;
 
 interface ItemContentProps {
   item: Item;
@@ -34,12 +34,12 @@ export function ItemContent({ item, refreshError, onRefresh }: ItemContentProps)
   const toast = useToast();
   const isFocused = useIsFocused();
   const isOnScreen = useIsForeground() && isFocused;
-  const [isHeaderHidden, setIsHeaderHidden] = useState(false);
+  const [isScrolled, setIsScrolled] = useState(false);
   const refreshControl = useRefreshControl(onRefresh);
   useRefetchOnFocus(onRefresh);
 
   const isUpdated = useIsUpdated(item, isOnScreen, () => {
-    if (isHeaderHidden) {
+    if (isScrolled) {
       toast.showSuccess(t('viewer.updated'));
     } else {
       playSelectionHaptic();
@@ -49,23 +49,20 @@ export function ItemContent({ item, refreshError, onRefresh }: ItemContentProps)
 
   return (
     <Screen>
-      <NavigationBar
-        title={isHeaderHidden ? item.title : undefined}
-        actions={<ItemActions item={item} />}
-      />
+      <NavigationBar actions={<ItemActions item={item} />} />
       {refreshError && (
         <View className="px-5 pb-3">
           <RequestErrorBanner error={refreshError} onRetry={onRefresh} />
         </View>
       )}
-      <View className={clsx('h-px', isHeaderHidden && 'bg-border')} />
+      <View className={clsx('h-px', isScrolled && 'bg-border')} />
       <SegmentList
         itemId={item.id}
         segments={item.segments}
         header={<ViewerHeader item={item} isUpdated={isUpdated} isOnScreen={isOnScreen} />}
         refreshControl={refreshControl}
         onScroll={({ nativeEvent }) =>
-          setIsHeaderHidden(nativeEvent.contentOffset.y > HEADER_SCROLL_OFFSET)
+          setIsScrolled(nativeEvent.contentOffset.y > BADGES_SCROLL_OFFSET)
         }
       />
       <InteractionBar item={item} />
