@@ -48,6 +48,14 @@ test('opens a YouTube video externally at its start time', async () => {
   expect(Linking.openURL).toHaveBeenCalledWith('https://www.youtube.com/watch?v=aqz-KE-bpKQ&t=42s');
 });
 
+test('shows the first screen without rendering the segments far below it', async () => {
+  const table = { id: 'a', type: 'table', rows: Array(50).fill(['Day', 'Rest']) };
+
+  await renderViewer({ segments: [table, buildTextSegment('Far below')] });
+
+  expect(screen.queryByText('Far below')).toBeNull();
+});
+
 describe('photos', () => {
   test('downloads the first photo on screen before the others', async () => {
     const segments = buildPhotos(3);

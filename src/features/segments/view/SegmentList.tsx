@@ -6,6 +6,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useContentPadding } from '@/components/useContentPadding';
 import type { Segment } from '@/services/generated/schema';
 
+import { countInitialSegments } from './countInitialSegments';
 import { listPhotos, SegmentView } from './SegmentView';
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 0 };
@@ -71,6 +72,8 @@ export function SegmentList({
           />
         </Animated.View>
       )}
+      initialNumToRender={countInitialSegments(segments)}
+      maxToRenderPerBatch={3}
       ListHeaderComponent={header}
       contentContainerStyle={padding}
       scrollEventThrottle={50}
