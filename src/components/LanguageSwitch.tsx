@@ -8,6 +8,7 @@ import { SegmentedControl } from './SegmentedControl';
 interface LanguageSwitchProps {
   value: Language;
   onChange: (language: Language) => void;
+  isCompact?: boolean;
 }
 
 /** Chooses the language of content, not of the interface. */

@@ -12,6 +12,8 @@ interface SegmentedControlProps<Value> {
   options: { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Sizes the options by their labels, instead of dividing the parent's width equally. */
+  isCompact?: boolean;
 }
 
 export function SegmentedControl<Value extends string>({
@@ -19,6 +21,7 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
+  isCompact = false,
 }: SegmentedControlProps<Value>): ReactElement {
   function selectOption(selectedValue: Value): void {
     playSelectionHaptic();
@@ -39,7 +42,7 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => selectOption(option.value)}
-            className="min-h-11 shrink grow py-1 active:opacity-70"
+            className={clsx('min-h-11 py-1 active:opacity-70', !isCompact && 'flex-1')}
           >
             <View
               className={clsx(

@@ -1,7 +1,6 @@
 import type { OperationId } from './handlers';
 import specification from '../../server/openapi.json';
 
-
 interface OperationMatch {
   operationId: OperationId;
   params: Record<string, string>;

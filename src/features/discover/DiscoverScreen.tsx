@@ -21,7 +21,7 @@ export function DiscoverScreen(): ReactElement {
     <Screen>
       <TabHeader
         title={t('discover.title')}
-        trailing={<LanguageSwitch value={language} onChange={setSelectedLanguage} />}
+        trailing={<LanguageSwitch isCompact value={language} onChange={setSelectedLanguage} />}
       />
       <CategoryChips value={category} onChange={setCategory} />
       <ListedPostList
