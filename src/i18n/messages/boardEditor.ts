@@ -60,7 +60,7 @@ export const boardEditor = defineMessages({
       tooManySegments: '未保存',
       uploadFailed: '有文件未保存',
     },
-    failedTitle: '修改已存在本机',
+    failedTitle: '修改已保存在本机',
     offlineMessage: '联网后会自动生效。',
     tooManySegments: '看板最多 {{max}} 项内容，请删除 {{count}} 项后保存。',
     conflict: {
@@ -88,7 +88,7 @@ export const boardEditor = defineMessages({
       optionsLabel: '延长的时间',
       option: '+{{duration}}',
       until: '至 {{time}}',
-      capped: '已到 {{max}} 天上限：{{time}}',
+      capped: '延至 {{max}} 天上限：{{time}}',
       atLimit: '看板最长保留 {{max}} 天。\n将于 {{time}} 到期。',
       success: '已延长至 {{time}}',
     },

@@ -31,6 +31,12 @@ interface PhraseCardProps {
   isCompact: boolean;
 }
 
+/** Sets four words, the length of a suggested phrase, in two pairs instead of three and one. */
+function splitIntoLines(phrase: string): string[][] {
+  const words = phrase.split(' ');
+  return words.length === 4 ? [words.slice(0, 2), words.slice(2)] : [words];
+}
+
 export function PhraseCard({
   phrase,
   title,
@@ -42,6 +48,22 @@ export function PhraseCard({
   const link = createItemLink(phrase);
   const wordVariant =
     isCompact || countCharacters(phrase) > LONG_PHRASE_LENGTH ? 'heading' : 'title';
+
+  function renderWord(word: string, index: number): ReactElement {
+    return (
+      <Animated.View
+        key={index}
+        entering={isAnimated ? FadeInDown.delay((index + 3) * WORD_STAGGER_MS) : undefined}
+        style={styles.word}
+      >
+        <View className="rounded-2xl bg-black/20 px-4 py-1.5">
+          <Text variant={wordVariant} color="onFill" className="text-center">
+            {word}
+          </Text>
+        </View>
+      </Animated.View>
+    );
+  }
 
   return (
     <View className="rounded-[28px]" style={glowStyle}>
@@ -55,20 +77,12 @@ export function PhraseCard({
           accessible
           role="group"
           aria-label={t('share.phraseLabel', { phrase })}
-          className="w-full flex-row flex-wrap justify-center gap-2"
+          className="w-full gap-2"
         >
-          {phrase.split(' ').map((word, index) => (
-            <Animated.View
-              key={index}
-              entering={isAnimated ? FadeInDown.delay((index + 3) * WORD_STAGGER_MS) : undefined}
-              style={styles.word}
-            >
-              <View className="rounded-2xl bg-black/20 px-4 py-1.5">
-                <Text variant={wordVariant} color="onFill" className="text-center">
-                  {word}
-                </Text>
-              </View>
-            </Animated.View>
+          {splitIntoLines(phrase).map((words, lineIndex) => (
+            <View key={lineIndex} className="flex-row flex-wrap justify-center gap-2">
+              {words.map((word, index) => renderWord(word, lineIndex * words.length + index))}
+            </View>
           ))}
         </View>
         {link.length <= MAX_QR_LINK_LENGTH && (
