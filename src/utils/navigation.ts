@@ -8,3 +8,13 @@ export function navigateBack(): void {
     router.replace('/');
   }
 }
+
+/** Closes every pushed screen and shows the Open tab. */
+export function navigateHome(): void {
+  // `dismissTo` does nothing when another tab is showing and there is no screen to close.
+  if (router.canDismiss()) {
+    router.dismissTo('/');
+  } else {
+    router.navigate('/');
+  }
+}

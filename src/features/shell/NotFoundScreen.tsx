@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +5,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { navigateHome } from '@/utils/navigation';
 
 export function NotFoundScreen(): ReactElement {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function NotFoundScreen(): ReactElement {
           title={t('shell.notFoundTitle')}
           message={t('shell.notFoundMessage')}
         >
-          <Button label={t('shell.goHome')} onPress={() => router.dismissTo('/')} />
+          <Button label={t('shell.goHome')} onPress={navigateHome} />
         </EmptyState>
       </ScreenScrollView>
     </Screen>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
@@ -8,12 +7,13 @@ import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { useDependencies } from '@/platform/DependenciesContext';
+import { navigateHome } from '@/utils/navigation';
 
 function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
   const { t } = useTranslation();
 
-  function navigateHome(): void {
-    router.dismissTo('/');
+  function leaveScreen(): void {
+    navigateHome();
     resetErrorBoundary();
   }
 
@@ -27,7 +27,7 @@ function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
           message={t('shell.crashMessage')}
         >
           <Button label={t('common.retry')} onPress={resetErrorBoundary} />
-          <Button variant="secondary" label={t('shell.goHome')} onPress={navigateHome} />
+          <Button variant="secondary" label={t('shell.goHome')} onPress={leaveScreen} />
         </EmptyState>
       </ScreenScrollView>
     </Screen>
