@@ -28,6 +28,7 @@ const PERSISTED_SLICES = [
   accountSlice,
   blockedAuthorsSlice,
   boardEditsSlice,
+  cancelledUploadsSlice,
   deviceSlice,
   draftsSlice,
   ownedItemsSlice,
