@@ -69,7 +69,7 @@ function ReportForm({ itemId, commentId, onClose }: ReportSheetProps): ReactElem
         placeholder={t('interaction.reportTextPlaceholder')}
         characterLimit={LIMITS.reportTextMaxLength}
         multiline
-        className="max-h-[120px] min-h-[72px]"
+        className="max-h-[120px] min-h-[50px]"
         onChangeText={setUnsentText}
       />
       {report.error && <RequestErrorBanner error={report.error} />}
