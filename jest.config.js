@@ -21,7 +21,10 @@ function createProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/test'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mockNativeModules.ts'],
-    setupFilesAfterEnv: ['<rootDir>/test/resetNativeModules.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/resetNativeModules.ts',
+      '<rootDir>/test/filterWarnings.ts',
+    ],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/mocks/stylesheet.ts',
       '^@/(.*)$': '<rootDir>/src/$1',
