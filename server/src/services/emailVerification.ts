@@ -38,9 +38,16 @@ export async function checkVerificationCode(
   const user = await getUser(context.db, userId);
   if (user.emailVerified) return toUser(user);
 
-  return redeemEmailCode(
-    context,
-    { email: user.email, purpose: 'verify', code },
-    async (transaction) => toUser(await updateUser(transaction, userId, { emailVerified: true })),
-  );
+  try {
+    return await redeemEmailCode(
+      context,
+      { email: user.email, purpose: 'verify', code },
+      async (transaction) => toUser(await updateUser(transaction, userId, { emailVerified: true })),
+    );
+  } catch (error) {
+    // A parallel request can use up the code while this one waits for the user's lock.
+    const currentUser = await getUser(context.db, userId);
+    if (currentUser.emailVerified) return toUser(currentUser);
+    throw error;
+  }
 }

@@ -36,6 +36,14 @@ test('answers a repeated check with the verified user', async () => {
   expect(response.body.emailVerified).toBe(true);
 });
 
+test('answers parallel checks of the correct code with the verified user', async () => {
+  const { code, checkCode } = await createUnverifiedUser();
+
+  const responses = await sendInParallel(10, () => checkCode(code));
+
+  expect(countOutcomes(responses)).toEqual({ 200: 10 });
+});
+
 test('refuses a code after 10 minutes', async () => {
   const { server, code, checkCode } = await createUnverifiedUser();
   server.clock.advanceTime({ minutes: 10 });
