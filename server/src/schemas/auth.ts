@@ -5,8 +5,17 @@ import { createTextSchema, languageSchema } from './common.js';
 import { defineContract } from './contract.js';
 import { displayNameSchema, userSchema } from './me.js';
 
+// A Chinese keyboard types the full-width ＠ and 。, and a copied contact can carry direction marks.
+function normalizeEmail(email: string): string {
+  return email
+    .normalize('NFKC')
+    .replaceAll('。', '.')
+    .replace(/\p{Default_Ignorable_Code_Point}/gu, '');
+}
+
 export const emailSchema = z
   .string()
+  .overwrite(normalizeEmail)
   .trim()
   .toLowerCase()
   .max(LIMITS.emailMaxLength)
@@ -22,9 +31,7 @@ const codeSchema = z
   .overwrite((code) => code.normalize('NFKC').replace(/\s/g, ''))
   .regex(new RegExp(`^\\d{${LIMITS.codeLength}}$`), `must have ${LIMITS.codeLength} digits`);
 
-export const sessionSchema = z
-  .object({ token: z.string(), user: userSchema })
-  .meta({ id: 'Session' });
+const sessionSchema = z.object({ token: z.string(), user: userSchema }).meta({ id: 'Session' });
 export type Session = z.infer<typeof sessionSchema>;
 
 const signUpRequestSchema = z

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { idParamsSchema, itemTokenHeadersSchema } from './common.js';
 import { defineContract } from './contract.js';
 
-export const voteStateSchema = z
+const voteStateSchema = z
   .object({ voteCount: z.int(), hasVoted: z.boolean() })
   .meta({ id: 'VoteState' });
 export type VoteState = z.infer<typeof voteStateSchema>;

@@ -70,6 +70,17 @@ test('treats emails that differ in case and surrounding spaces as one account', 
   expect(response.body.code).toBe('email_taken');
 });
 
+test.each([
+  ['full-width punctuation', 'ann＠example。com'],
+  ['direction marks', '\u202aann@example.com\u202c'],
+])('stores an email with %s in its plain form', async (_description, email) => {
+  const server = await createTestServer();
+
+  const response = await signUp(server, { email });
+
+  expect(response.body.user.email).toBe('ann@example.com');
+});
+
 test('creates one account from parallel sign-ups with one email', async () => {
   const server = await createTestServer();
 
