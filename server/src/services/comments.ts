@@ -12,7 +12,7 @@ import { authorColumns, users } from '../models/users.js';
 import type { Comment } from '../schemas/comments.js';
 import type { Page } from '../schemas/common.js';
 import { findItemSummary, requireReadableItem, type ItemCredentials } from './itemAccess.js';
-import { lockItem } from './itemLocks.js';
+import { lockItem, lockReadableItem } from './itemLocks.js';
 import { buildKeysetClauses, buildPage } from './pagination.js';
 import { consumeRateLimits } from './rateLimits.js';
 import { lockActiveUser } from './users.js';
@@ -76,19 +76,18 @@ export async function listComments(
   return buildPage(records, ({ id, createdAt }) => ({ id, time: createdAt }), toComment);
 }
 
-export async function createComment(
+export function createComment(
   context: AppContext,
   comment: NewComment,
   credentials: ItemCredentials & { user: AuthenticatedUser },
 ): Promise<Comment> {
-  const item = await requireReadableItem(context, comment.itemId, credentials);
-  if (!item.commentsEnabled)
-    throw new AppError('comments_disabled', 'the owner turned comments off for this item');
   const author = credentials.user;
 
   return runTransaction(context.db, async (transaction) => {
     await lockActiveUser(transaction, author.id);
-    await lockItem(transaction, item.id);
+    const item = await lockReadableItem(context, comment.itemId, credentials, transaction);
+    if (!item.commentsEnabled)
+      throw new AppError('comments_disabled', 'the owner turned comments off for this item');
 
     // A repeated key updates nothing and returns the first comment.
     const id = randomUUID();

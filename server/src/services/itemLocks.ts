@@ -1,11 +1,13 @@
 import { eq, inArray } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 
+import type { AppContext } from '../core/context.js';
 import type { Executor } from '../db/database.js';
 import { comments } from '../models/comments.js';
 import { items, type ItemRow } from '../models/items.js';
 import { users } from '../models/users.js';
 import { votes } from '../models/votes.js';
+import { requireReadableItem, type ItemCredentials, type ItemSummary } from './itemAccess.js';
 
 // Every transaction locks users, then items, then the rows that belong to an item. Deleting a
 // vote or a comment updates its item through a trigger, which alone would reverse that order.
@@ -21,6 +23,17 @@ export async function lockItem(
     .where(eq(items.id, itemId))
     .for('no key update');
   return item;
+}
+
+/** Checks access under the lock, so that nothing is added to an item that was removed meanwhile. */
+export async function lockReadableItem(
+  context: AppContext,
+  itemId: string,
+  credentials: ItemCredentials,
+  transaction: Executor,
+): Promise<ItemSummary> {
+  await lockItem(transaction, itemId);
+  return requireReadableItem(context, itemId, credentials, transaction);
 }
 
 /** Locks a user against new rows, and every item that they own, voted on or commented on. */

@@ -6,25 +6,20 @@ import { runTransaction } from '../db/transaction.js';
 import { items } from '../models/items.js';
 import { votes } from '../models/votes.js';
 import type { VoteState } from '../schemas/votes.js';
-import {
-  createItemNotFoundError,
-  requireReadableItem,
-  type ItemCredentials,
-} from './itemAccess.js';
-import { lockItem } from './itemLocks.js';
+import { createItemNotFoundError, type ItemCredentials } from './itemAccess.js';
+import { lockReadableItem } from './itemLocks.js';
 import { lockActiveUser } from './users.js';
 
-export async function setVote(
+export function setVote(
   context: AppContext,
   { itemId, hasVoted }: { itemId: string; hasVoted: boolean },
   credentials: ItemCredentials & { user: AuthenticatedUser },
 ): Promise<VoteState> {
-  await requireReadableItem(context, itemId, credentials);
   const userId = credentials.user.id;
 
   return runTransaction(context.db, async (transaction) => {
     await lockActiveUser(transaction, userId);
-    await lockItem(transaction, itemId);
+    await lockReadableItem(context, itemId, credentials, transaction);
     if (hasVoted) {
       await transaction.insert(votes).values({ itemId, userId }).onConflictDoNothing();
     } else {

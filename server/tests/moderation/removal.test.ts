@@ -13,6 +13,12 @@ import {
 import { countOutcomes, createClient, sendInParallel } from '../support/requests.js';
 import { createTestServer } from '../support/testServer.js';
 
+function waitForBlockedQuery(server) {
+  const query =
+    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
+  return vi.waitUntil(async () => (await server.db.$client.query(query)).rowCount > 0, 10_000);
+}
+
 async function createListedPost() {
   const server = await createTestServer();
   const { owner, post, file } = await insertAttachedMedia(server, await createPdf());
@@ -147,4 +153,24 @@ test('an admin cannot be suspended', async () => {
   const response = await suspendUser(server, otherAdmin);
 
   expect(response.body.code).toBe('forbidden');
+});
+
+test.each([
+  ['put', 'vote'],
+  ['post', 'comments'],
+])('refuses %s /items/:id/%s that waited for a removal to commit', async (method, subresource) => {
+  const server = await createTestServer();
+  const { owner, post } = await insertPost(server);
+  const removal = await server.db.$client.connect();
+  await removal.query("begin; update items set status = 'removed'");
+
+  const client = createClient(server, owner);
+  const responsePromise = client[method](`/items/${post.id}/${subresource}`)
+    .send({ text: 'Nice' })
+    .then();
+  await waitForBlockedQuery(server);
+  await removal.query('commit');
+  removal.release();
+
+  expect((await responsePromise).status).toBe(404);
 });
