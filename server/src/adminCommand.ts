@@ -4,17 +4,23 @@ import { databaseEnvironmentSchema, parseEnvironment } from './core/environment.
 import { createExecutor } from './db/database.js';
 import { withConnection } from './db/migrate.js';
 import { emailSchema } from './schemas/auth.js';
-import { grantAdminRole, revokeAdminRole, unsuspendUser } from './services/userAdministration.js';
+import {
+  deleteUserByEmail,
+  grantAdminRole,
+  revokeAdminRole,
+  unsuspendUser,
+} from './services/userAdministration.js';
 
-const USAGE = 'Usage: npm run admin -- <grant|revoke|unsuspend> <email>';
+const USAGE = 'Usage: npm run admin -- <grant|revoke|unsuspend|delete> <email>';
 
 const ACTIONS = {
   grant: { execute: grantAdminRole, outcome: 'is an admin' },
   revoke: { execute: revokeAdminRole, outcome: 'is not an admin' },
   unsuspend: { execute: unsuspendUser, outcome: 'is not suspended' },
+  delete: { execute: deleteUserByEmail, outcome: 'is deleted; the next cleanup deletes its files' },
 };
 
-const argumentsSchema = z.tuple([z.enum(['grant', 'revoke', 'unsuspend']), emailSchema]);
+const argumentsSchema = z.tuple([z.enum(['grant', 'revoke', 'unsuspend', 'delete']), emailSchema]);
 
 async function runCommand(commandArguments: string[]): Promise<string> {
   const { data } = argumentsSchema.safeParse(commandArguments);
@@ -23,7 +29,9 @@ async function runCommand(commandArguments: string[]): Promise<string> {
   const { execute, outcome } = ACTIONS[actionName];
 
   const { DATABASE_URL } = parseEnvironment(databaseEnvironmentSchema, process.env);
-  await withConnection(DATABASE_URL, (client) => execute(createExecutor(client), email));
+  await withConnection(DATABASE_URL, (client) =>
+    createExecutor(client).transaction((transaction) => execute(transaction, email)),
+  );
   return `${email} ${outcome}`;
 }
 

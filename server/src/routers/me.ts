@@ -1,6 +1,7 @@
 import { bindRoute, type Route } from '../middleware/route.js';
 import { meContracts } from '../schemas/me.js';
-import { deleteAccount, getProfile, updateProfile } from '../services/profile.js';
+import { deleteAccount } from '../services/accountDeletion.js';
+import { getProfile, updateProfile } from '../services/profile.js';
 
 export const meRoutes: Route[] = [
   bindRoute(meContracts.getMe, (context, { user }) => getProfile(context, user.id)),

@@ -1,5 +1,6 @@
 import type { Executor } from '../db/database.js';
 import type { UserRow } from '../models/users.js';
+import { deleteUser } from './accountDeletion.js';
 import { findUserByEmail, updateUser } from './users.js';
 
 async function requireUserByEmail(executor: Executor, email: string): Promise<UserRow> {
@@ -23,4 +24,9 @@ export async function revokeAdminRole(executor: Executor, email: string): Promis
 export async function unsuspendUser(executor: Executor, email: string): Promise<void> {
   const user = await requireUserByEmail(executor, email);
   await updateUser(executor, user.id, { suspendedAt: null });
+}
+
+export async function deleteUserByEmail(transaction: Executor, email: string): Promise<void> {
+  const user = await requireUserByEmail(transaction, email);
+  await deleteUser(transaction, user.id);
 }
