@@ -11,12 +11,15 @@ const FULL_LONG_EDGE = 2560;
 const FULL_MIN_SHORT_EDGE = 1440;
 const PREVIEW_WIDTH = 1080;
 const AVATAR_EDGE = 512;
-const THUMBHASH_MAX_EDGE = 100;
+// Hashing runs on the event loop, and a thumbhash holds at most seven components per axis.
+const THUMBHASH_MAX_EDGE = 32;
 const WEBP_MAX_EDGE = 16_383;
 const JPEG_MAX_EDGE = 65_500;
 
 // The cache would keep deleted uploads open and in memory.
 sharp.cache(false);
+// One thread for each image. The default can be one per core, which leaves none for requests.
+sharp.concurrency(1);
 
 interface SourceImage {
   pipeline: Sharp;
