@@ -19,7 +19,7 @@ import { reportRoutes } from './routers/reports.js';
 import { voteRoutes } from './routers/votes.js';
 
 /** Express tries routes in order, so the most requested come first. */
-export const ROUTES: Route[] = [
+const ROUTES: Route[] = [
   ...itemRoutes,
   ...mediaRoutes,
   ...discoverRoutes,

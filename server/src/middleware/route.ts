@@ -10,7 +10,7 @@ import { createRequestParser } from './requestParser.js';
 type Parsed<Contract, Part extends string> =
   Contract extends Record<Part, infer Schema extends z.ZodType> ? z.output<Schema> : undefined;
 
-export interface RouteInput<Contract extends RouteContract> {
+interface RouteInput<Contract extends RouteContract> {
   params: Parsed<Contract, 'params'>;
   query: Parsed<Contract, 'query'>;
   headers: Parsed<Contract, 'headers'>;

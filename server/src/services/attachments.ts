@@ -4,7 +4,7 @@ import { AppError } from '../core/errors.js';
 import type { Executor } from '../db/database.js';
 import { media, type MediaRow } from '../models/media.js';
 
-export interface Attachments {
+interface Attachments {
   itemId: string;
   ownerId: string;
   mediaIds: string[];

@@ -11,7 +11,7 @@ import { storeUpload, type Upload } from './mediaUploads.js';
 import { consumeRateLimits } from './rateLimits.js';
 import { toUser, updateUser } from './users.js';
 
-async function replaceAvatar(
+export async function replaceAvatar(
   transaction: Executor,
   userId: string,
   avatar: MediaRow | null,

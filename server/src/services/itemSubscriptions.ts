@@ -7,7 +7,7 @@ import { findItemSummary, type ItemSummary } from './itemAccess.js';
 import { findItemRecord, type ItemRecord } from './itemRecords.js';
 
 /** An item after a change, read once for all of its subscribers. Null when it is not live. */
-export type ItemSnapshot = {
+type ItemSnapshot = {
   summary: ItemSummary;
   record: ItemRecord;
   voterIds: Set<string>;

@@ -69,28 +69,17 @@ export async function listOwnedItems(
   cursor: string | undefined,
 ): Promise<Page<OwnedItem>> {
   const page = buildKeysetClauses(NEWEST_FIRST, cursor);
-  const {
-    id,
-    kind,
-    title,
-    status,
-    phraseHint,
-    itemToken,
-    createdAt,
-    originalCreatedAt,
-    expiresAt,
-  } = items;
   const rows = await context.db
     .select({
-      id,
-      kind,
-      title,
-      status,
-      phraseHint,
-      itemToken,
-      createdAt,
-      originalCreatedAt,
-      expiresAt,
+      id: items.id,
+      kind: items.kind,
+      title: items.title,
+      status: items.status,
+      phraseHint: items.phraseHint,
+      itemToken: items.itemToken,
+      createdAt: items.createdAt,
+      originalCreatedAt: items.originalCreatedAt,
+      expiresAt: items.expiresAt,
       listing: listingColumns,
     })
     .from(items)

@@ -13,7 +13,7 @@ export interface Keyset {
   direction: 'asc' | 'desc';
 }
 
-export interface KeysetPosition {
+interface KeysetPosition {
   time: Date;
   id: string;
 }

@@ -13,5 +13,3 @@ export function createFakeClock(start: string) {
     },
   };
 }
-
-export type FakeClock = ReturnType<typeof createFakeClock>;
