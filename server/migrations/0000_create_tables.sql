@@ -50,6 +50,8 @@ CREATE TABLE "listings" (
 	"language" "language" NOT NULL,
 	"state" "listing_state" DEFAULT 'pending' NOT NULL,
 	"note" text,
+	"excerpt" text,
+	"cover" json,
 	"reviewer_id" uuid,
 	"requested_at" timestamp (3) with time zone NOT NULL,
 	"reviewed_at" timestamp (3) with time zone
@@ -148,8 +150,8 @@ CREATE INDEX "comments_item_index" ON "comments" USING btree ("item_id","created
 CREATE UNIQUE INDEX "comments_idempotency_index" ON "comments" USING btree ("author_id","idempotency_key");--> statement-breakpoint
 CREATE INDEX "items_owner_index" ON "items" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "items_expiry_index" ON "items" USING btree ("expires_at");--> statement-breakpoint
-CREATE UNIQUE INDEX "items_idempotency_index" ON "items" USING btree ("owner_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint
 CREATE INDEX "items_removed_content_index" ON "items" USING btree ("id") WHERE status = 'removed' and json_array_length(segments) > 0;--> statement-breakpoint
+CREATE INDEX "listings_feed_index" ON "listings" USING btree ("reviewed_at","item_id") WHERE state = 'approved';--> statement-breakpoint
 CREATE INDEX "listings_language_feed_index" ON "listings" USING btree ("language","reviewed_at","item_id") WHERE state = 'approved';--> statement-breakpoint
 CREATE INDEX "listings_category_feed_index" ON "listings" USING btree ("language","category","reviewed_at","item_id") WHERE state = 'approved';--> statement-breakpoint
 CREATE INDEX "listings_queue_index" ON "listings" USING btree ("requested_at","item_id") WHERE state = 'pending';--> statement-breakpoint
@@ -159,7 +161,8 @@ CREATE INDEX "media_item_index" ON "media" USING btree ("item_id");--> statement
 CREATE INDEX "media_orphaned_index" ON "media" USING btree ("id") WHERE (state = 'deleting' or owner_id is null or (state = 'attached' and item_id is null));--> statement-breakpoint
 CREATE INDEX "media_unattached_index" ON "media" USING btree ("created_at") WHERE state in ('uploading', 'ready');--> statement-breakpoint
 CREATE INDEX "rate_limits_expiry_index" ON "rate_limits" USING btree ("window_ends_at");--> statement-breakpoint
-CREATE INDEX "reports_open_index" ON "reports" USING btree ("item_id","created_at") WHERE not resolved;--> statement-breakpoint
+CREATE INDEX "reports_open_index" ON "reports" USING btree ("item_id","created_at","id") WHERE not resolved;--> statement-breakpoint
+CREATE INDEX "reports_queue_index" ON "reports" USING btree ("created_at","id") WHERE not resolved;--> statement-breakpoint
 CREATE INDEX "reports_comment_index" ON "reports" USING btree ("comment_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expiry_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint

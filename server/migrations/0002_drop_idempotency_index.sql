@@ -1,1 +1,0 @@
-DROP INDEX "items_idempotency_index";
