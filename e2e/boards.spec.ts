@@ -8,12 +8,7 @@ import {
 } from './fixtures/boards';
 import { pressButton } from './fixtures/controls';
 import { ageItem } from './fixtures/database';
-
-async function openPhrase(page, phrase) {
-  await page.goto('/');
-  await page.getByRole('textbox', { name: 'Key-phrase' }).fill(phrase);
-  await pressButton(page, 'Open');
-}
+import { openPhrase } from './fixtures/openPhrase';
 
 test('a segment that the host deletes disappears for a guest, marked "Updated"', async ({
   page,

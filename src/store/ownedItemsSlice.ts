@@ -50,8 +50,9 @@ export const ownedItemsSlice = createSlice({
           delete state[itemId];
         }
       }
-      for (const { id, status, expiresAt } of Object.values(state)) {
-        if (status === 'expired' && new Date(expiresAt) < startOfDay(now)) delete state[id];
+      // Includes the records of an account whose session expired, which no list would ever clear.
+      for (const { id, expiresAt } of Object.values(state)) {
+        if (new Date(expiresAt) < startOfDay(now)) delete state[id];
       }
     },
   },

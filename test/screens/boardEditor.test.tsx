@@ -121,6 +121,15 @@ describe('saving', () => {
     await waitFor(() => expect(listSavedTexts()).toEqual(['Hello', 'Parking']));
   });
 
+  test('does not report a file as saved while it is uploading', async () => {
+    const { server } = await renderBoardEditor();
+    server.handlers.uploadMedia = () => new Promise(() => {});
+
+    await pressButton('Add PDF');
+
+    expect(await screen.findByText('Uploading…')).toBeOnTheScreen();
+  });
+
   test('adds a file to the Board once it has been uploaded', async () => {
     const { record } = await renderBoardEditor();
 
@@ -146,6 +155,15 @@ describe('after a restart', () => {
     await renderApp({ server, dependencies, url });
 
     expect(await screen.findByRole('button', { name: 'Edit Text: Hello' })).toBeOnTheScreen();
+  });
+
+  test('does not show a stored edit to another account', async () => {
+    const { server, url } = await storeOfflineEdit();
+
+    await renderApp({ server, user: server.insertUser(), url });
+
+    await screen.findByText('You’re offline');
+    expect(screen.queryByRole('button', { name: 'Edit Text: Hello' })).toBeNull();
   });
 
   test('drops the stored edit of a Board that was deleted', async () => {
@@ -198,6 +216,44 @@ describe('when another phone has saved first', () => {
   });
 });
 
+describe('when a merge leaves 31 segments', () => {
+  async function mergeBeyondLimit() {
+    const texts = Array.from({ length: 30 }, (_text, index) => `Rule ${index + 1}`);
+    const view = await renderBoardEditor({ segments: texts.map(buildTextSegment) });
+    editOnOtherPhone(view.record, 0, 'Come in');
+    await editText('Rule 1', 'Hello');
+    await pressButton('Apply my changes');
+    return view;
+  }
+
+  test('says how many to delete', async () => {
+    await mergeBeyondLimit();
+
+    expect(
+      await screen.findByText('A Board holds up to 30 parts. Delete 1 to save it.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('saves once one has been deleted', async () => {
+    const { listSavedTexts } = await mergeBeyondLimit();
+
+    await pressButton('Delete Text, part 1');
+    await pressButton('Delete');
+
+    await screen.findByText('All changes saved');
+    expect(listSavedTexts().slice(0, 2)).toEqual(['Hello', 'Rule 2']);
+  });
+});
+
+test('refuses to edit a Post', async () => {
+  const { server, user, insertOwnItem } = createOwnerServer();
+  const { item } = insertOwnItem({ kind: 'post' });
+
+  await renderApp({ server, user, url: `/items/${item.id}/edit` });
+
+  expect(await screen.findByText('This can’t be edited')).toBeOnTheScreen();
+});
+
 describe('Extend', () => {
   const expiresAt = '2099-01-14T13:41:00.000Z';
   const originalCreatedAt = '2099-01-10T13:41:00.000Z';
@@ -235,7 +291,7 @@ describe('Extend', () => {
   });
 });
 
-test('offers to delete the Board in place of its last segment', async () => {
+test('deletes the Board in place of its last segment, after asking', async () => {
   const { server, getPathname } = await renderBoardEditor({
     segments: [buildTextSegment('Welcome')],
   });

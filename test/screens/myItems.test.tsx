@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { getTimestampInHours } from '../factories';
+import { buildAuthor, getTimestampInHours } from '../factories';
 import { advanceClock, buildPublisherState, createOwnerServer } from '../ownerSetup';
 import { renderApp } from '../renderApp';
 import { pressButton } from '../userActions';
@@ -96,6 +96,54 @@ test('a countdown tick does not re-render the rest of its row', async () => {
   expect(screen.getByText('Picnic').props).toBe(titleProps);
 });
 
+describe('when the app starts offline', () => {
+  async function renderOffline(overrides = {}) {
+    const { server, user, insertOwnItem } = createOwnerServer();
+    const record = insertOwnItem({ title: 'Picnic', phrase: 'quiet pine cabin', ...overrides });
+    server.setOffline(true);
+    await renderApp({ server, user, url, storedState: buildPublisherState(record) });
+    await screen.findByText('You’re offline');
+    return server;
+  }
+
+  test('shows the stored phrase', async () => {
+    await renderOffline();
+
+    expect(screen.getByText('quiet pine cabin')).toBeOnTheScreen();
+  });
+
+  test('opens the Share screen', async () => {
+    await renderOffline();
+
+    await pressButton('Share Picnic');
+
+    expect(await screen.findByLabelText('Key-phrase: quiet pine cabin')).toBeOnTheScreen();
+  });
+
+  test('keeps the phrase on screen during a retry', async () => {
+    const server = await renderOffline();
+    server.setOffline(false);
+    server.handlers.listOwnedItems = () => new Promise(() => {});
+
+    await pressButton('Retry');
+
+    await waitFor(() => expect(screen.queryByText('You’re offline')).toBeNull());
+    expect(screen.getByText('quiet pine cabin')).toBeOnTheScreen();
+  });
+
+  test('omits an item that is past its expiry', async () => {
+    await renderOffline({ expiresAt: getTimestampInHours(-1) });
+
+    expect(screen.queryByText('Picnic')).toBeNull();
+  });
+
+  test('omits the items of another account', async () => {
+    await renderOffline({ author: buildAuthor() });
+
+    expect(screen.queryByText('Picnic')).toBeNull();
+  });
+});
+
 describe('listings', () => {
   test.each([
     ['On Discover', { listing: buildListing('approved') }],
@@ -183,6 +231,16 @@ test.each([
   const kept = insertOwnItem({ title: 'Kept' });
   const gone = insertOwnItem({ title: 'Gone', expiresAt: getTimestampInHours(expiresInHours) });
   server.state.items.pop();
+
+  await renderApp({ server, user, storedState: buildPublisherState(kept, gone) });
+
+  await waitFor(async () => expect(await readStoredTitles()).toEqual(['Kept']));
+});
+
+test('forgets the expired item of an account that was signed in earlier', async () => {
+  const { server, user, insertOwnItem } = createOwnerServer();
+  const kept = insertOwnItem({ title: 'Kept' });
+  const gone = server.insertItem({ title: 'Gone', expiresAt: getTimestampInHours(-25) });
 
   await renderApp({ server, user, storedState: buildPublisherState(kept, gone) });
 

@@ -72,7 +72,7 @@ test('omits the QR code for a phrase that is too long to scan', async () => {
   expect(screen.queryByLabelText('QR code that opens this item')).toBeNull();
 });
 
-test('copies the phrase alone, also while offline', async () => {
+test('copies the phrase while offline', async () => {
   await renderShareScreen({ isOffline: true });
 
   await pressButton('Copy');
@@ -103,6 +103,34 @@ test('stops offering the phrase of an item that is gone', async () => {
   });
 
   expect(await screen.findByText('Nothing found or expired.')).toBeOnTheScreen();
+});
+
+test('does not ask offline for the phrase of a removed item', async () => {
+  const { server, user, insertOwnItem } = createOwnerServer();
+  const record = insertOwnItem();
+  const storedState = buildPublisherState(record);
+  Object.assign(storedState.ownedItems[record.item.id], { status: 'removed', phrase: null });
+  server.setOffline(true);
+
+  await renderApp({ server, user, url: `/items/${record.item.id}/share`, storedState });
+
+  expect(await screen.findByText('Nothing found or expired.')).toBeOnTheScreen();
+});
+
+test('does not show a phrase that another account published from this phone', async () => {
+  const { server, user } = createOwnerServer();
+  const record = server.insertItem({
+    listing: { state: 'approved', category: 'travel', language: 'en', note: null },
+  });
+
+  await renderApp({
+    server,
+    user,
+    url: `/items/${record.item.id}/share`,
+    storedState: buildPublisherState(record),
+  });
+
+  expect(await screen.findByText('Only its key-phrase shares it')).toBeOnTheScreen();
 });
 
 describe('on a phone that did not publish the item', () => {

@@ -29,12 +29,13 @@ async function editText(context: SceneContext) {
   await pressButton(context, context.t('common.done'));
 }
 
-async function causeConflict(context: SceneContext) {
-  const { host, board } = await openEditor(context);
-  const [text, table] = board.segments;
+async function causeConflict(context: SceneContext, publishBoard = publishHouseGuide) {
+  const { host, board } = await openEditor(context, publishBoard);
+  const [text, ...otherSegments] = board.segments;
+  const segments = [{ ...text, text: 'Ring Mara for the key.' }, ...otherSegments];
   await context.api.send('PATCH', `/items/${board.id}/segments`, {
     user: host,
-    data: { expectedVersion: 1, segments: [{ ...text, text: 'Ring Mara for the key.' }, table] },
+    data: { expectedVersion: 1, segments },
   });
   await editText(context);
   await expect(context.page.getByText(context.t('boardEditor.conflict.title'))).toBeVisible();
@@ -75,12 +76,33 @@ defineScenes('boardEditor', [
       ).toBeVisible();
     },
   },
-  { name: 'Conflict', isMainScreen: true, reachState: causeConflict },
+  {
+    name: 'Uploading',
+    async reachState(context) {
+      await stallRequests(context.page, /^\/media$/);
+      await openEditor(context);
+      await pickFiles(context.page, () => pressButton(context, 'Add PDF'), [TRAIL_MAP_PDF]);
+      await expect(context.page.getByText(context.t('boardEditor.status.uploading'))).toBeVisible();
+    },
+  },
+  { name: 'Conflict', isMainScreen: true, reachState: (context) => causeConflict(context) },
   {
     name: 'Both versions kept',
     async reachState(context) {
       await causeConflict(context);
       await pressButton(context, context.t('boardEditor.conflict.apply'));
+    },
+  },
+  {
+    name: 'Too many parts after a merge',
+    async reachState(context) {
+      const segments = Array.from({ length: 30 }, (_segment, index) => ({
+        type: 'text',
+        text: index === 0 ? 'The key is in the lockbox.' : `Day ${index}: breakfast at eight.`,
+      }));
+      await causeConflict(context, (api, host) => publishHouseGuide(api, host, { segments }));
+      await pressButton(context, context.t('boardEditor.conflict.apply'));
+      await expect(context.page.getByText(/^A Board holds up to/)).toBeVisible();
     },
   },
   {
@@ -129,6 +151,15 @@ defineScenes('boardEditor', [
       await abortRequests(context.page, ITEM_PATH);
       await openMissingBoard(context);
       await expect(context.page.getByText(context.t('common.offlineTitle'))).toBeVisible();
+    },
+  },
+  {
+    name: 'Not editable',
+    async reachState({ page, api, t }) {
+      const user = await api.createVerifiedUser();
+      const post = await api.publishItem(user);
+      await startSignedIn(page, user, `/items/${post.id}/edit`);
+      await expect(page.getByText(t('boardEditor.notEditableTitle'))).toBeVisible();
     },
   },
   {

@@ -121,6 +121,24 @@ defineScenes('myItems', [
     },
   },
   {
+    name: 'Offline after a restart',
+    isMainScreen: true,
+    async reachState(context) {
+      const { page, t } = context;
+      const { board } = await showItems(context);
+      await page.goto(`/items/${board.id}/share`);
+      await page.getByRole('textbox', { name: t('share.verify.label') }).fill(board.phrase);
+      await page.getByRole('button', { name: t('share.verify.submit') }).click();
+      await page.waitForFunction(
+        (phrase) => localStorage.getItem('sayso:ownedItems')?.includes(phrase),
+        board.phrase,
+      );
+      await abortRequests(page, LIST_PATH);
+      await page.goto('/my-items');
+      await expect(page.getByText(board.phrase)).toBeVisible();
+    },
+  },
+  {
     name: 'Error',
     async reachState(context) {
       await stubResponse(context.page, LIST_PATH, {

@@ -15,6 +15,7 @@ export const myItems = defineMessages({
     expiredEmptyMessage: 'When an item’s time runs out, its title stays here until midnight.',
     expiredAt: '{{kind}} · Expired at {{time}}',
     expiredNote: 'Their content is deleted for good. The titles stay here until midnight.',
+    offlineNote: 'As this phone last saw them.',
     lifetimeLabel: 'Time left',
     phraseHint: '{{hint}}•••',
     unsavedChanges: 'Unsaved changes',
@@ -24,6 +25,7 @@ export const myItems = defineMessages({
     removedMessage: 'Nobody can open it any more.',
     actionsLabel: 'Actions for {{title}}',
     deleteLabel: 'Delete {{title}}',
+    shareLabel: 'Share {{title}}',
     shareAgain: 'Share again',
     request: {
       action: 'Request Discover listing',
@@ -63,6 +65,7 @@ export const myItems = defineMessages({
     expiredEmptyMessage: '内容到期后，标题会在这里保留到当天午夜。',
     expiredAt: '{{kind}} · {{time}} 过期',
     expiredNote: '内容已永久删除，标题会在这里保留到午夜。',
+    offlineNote: '以上是本机上次同步的内容。',
     lifetimeLabel: '剩余时间',
     phraseHint: '{{hint}}•••',
     unsavedChanges: '有修改未保存',
@@ -72,6 +75,7 @@ export const myItems = defineMessages({
     removedMessage: '任何人都无法再打开。',
     actionsLabel: '“{{title}}”的更多操作',
     deleteLabel: '删除“{{title}}”',
+    shareLabel: '分享“{{title}}”',
     shareAgain: '再次分享',
     request: {
       action: '申请上“发现”',

@@ -1,17 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
-import { RequestErrorBanner } from '@/components/RequestErrorBanner';
 import { RequestErrorState } from '@/components/RequestErrorState';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { Text } from '@/components/Text';
-import { useContentPadding } from '@/components/useContentPadding';
 import { useRefreshControl } from '@/components/useRefreshControl';
 import { KIND_APPEARANCE } from '@/constants/icons';
 import { formatDateTime } from '@/i18n/formatTime';
@@ -23,12 +18,13 @@ import { selectOwnedItemRecords, type OwnedItemRecord } from '@/store/ownedItems
 import { getServerTime } from '@/utils/serverClock';
 
 import { ItemListSkeleton } from './ItemListSkeleton';
+import { RecordList } from './RecordList';
 
 function ExpiredItemCard({ record }: { record: OwnedItemRecord }): ReactElement {
   const { t, i18n } = useTranslation();
 
   return (
-    <Card className="mb-3.5">
+    <Card>
       <ListRow
         icon={KIND_APPEARANCE[record.kind].icon}
         color="muted"
@@ -44,17 +40,14 @@ function ExpiredItemCard({ record }: { record: OwnedItemRecord }): ReactElement 
 
 export function ExpiredItemList({ ownerId }: { ownerId: string }): ReactElement {
   const { t } = useTranslation();
-  const padding = useContentPadding();
   const query = useOwnedItemsQuery(ownerId);
   const { error, isPending, refetch } = query;
   const refreshControl = useRefreshControl(refetch);
-  const records = useAppSelector((state) => selectOwnedItemRecords(state, ownerId))
-    .filter(
-      ({ status, expiresAt }) => status === 'expired' && isSameDay(expiresAt, getServerTime()),
-    )
-    .sort((first, second) => Date.parse(second.expiresAt) - Date.parse(first.expiresAt));
+  const records = useAppSelector((state) => selectOwnedItemRecords(state, ownerId)).filter(
+    ({ status, expiresAt }) => status === 'expired' && isSameDay(expiresAt, getServerTime()),
+  );
   useRefetchOnFocus(refetch);
-  useRefetchOnExpiry(query.data, query.refetch);
+  useRefetchOnExpiry(query.data, refetch);
 
   function renderPlaceholder(): ReactElement {
     if (isPending) return <ItemListSkeleton />;
@@ -76,25 +69,11 @@ export function ExpiredItemList({ ownerId }: { ownerId: string }): ReactElement 
   }
 
   return (
-    <FlashList
-      data={records}
-      keyExtractor={(record) => record.id}
-      renderItem={({ item: record }) => <ExpiredItemCard record={record} />}
-      contentContainerStyle={padding}
-      refreshControl={refreshControl}
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={
-        error && (
-          <View className="pb-3.5">
-            <RequestErrorBanner error={error} onRetry={refetch} />
-          </View>
-        )
-      }
-      ListFooterComponent={
-        <Text variant="detail" color="muted" className="px-4 text-center">
-          {t('myItems.expiredNote')}
-        </Text>
-      }
+    <RecordList
+      records={records}
+      query={query}
+      renderRecord={(record) => <ExpiredItemCard record={record} />}
+      footnote={t('myItems.expiredNote')}
     />
   );
 }

@@ -10,20 +10,41 @@ import { useOwnedItemsQuery } from '@/services/useOwnedItems';
 import { useRefetchOnExpiry } from '@/services/useRefetchOnExpiry';
 import { useRefetchOnFocus } from '@/services/useRefetchOnFocus';
 import { useAppSelector } from '@/store/hooks';
+import { selectOwnedItemRecords } from '@/store/ownedItemsSlice';
 import { getRemainingMs } from '@/utils/serverClock';
 
 import { ItemActions } from './ItemActions';
 import { ItemListSkeleton } from './ItemListSkeleton';
 import { LiveItemCard } from './LiveItemCard';
+import { OfflineItemCard } from './OfflineItemCard';
+import { RecordList } from './RecordList';
 
 export function LiveItemList({ ownerId }: { ownerId: string }): ReactElement {
   const { t } = useTranslation();
   const query = useOwnedItemsQuery(ownerId);
-  const records = useAppSelector((state) => state.ownedItems);
+  const records = useAppSelector((state) => selectOwnedItemRecords(state, ownerId));
   const [selectedItem, setSelectedItem] = useState<OwnedItem | null>(null);
   useRefetchOnFocus(query.refetch);
-  useRefetchOnExpiry(query.data, query.refetch);
+  useRefetchOnExpiry(query.data ?? records, query.refetch);
 
+  const currentRecords = records.filter(({ expiresAt }) => getRemainingMs(expiresAt) > 0);
+  const liveRecords = currentRecords.filter(({ status }) => status === 'live');
+  // A retry clears `error`, and must not replace the phrases with a skeleton.
+  const hasFailedToLoad = !query.data && query.errorUpdateCount > 0;
+
+  if (hasFailedToLoad && liveRecords.length > 0) {
+    return (
+      <RecordList
+        records={liveRecords}
+        query={query}
+        renderRecord={(record) => <OfflineItemCard record={record} />}
+        footnote={t('myItems.offlineNote')}
+      />
+    );
+  }
+
+  // A deleted item loses its record at once, before the list has been reloaded.
+  const visibleIds = new Set(currentRecords.map(({ id }) => id));
   const emptyState = (
     <EmptyState icon="layers" title={t('myItems.emptyTitle')} message={t('myItems.emptyMessage')}>
       <Button icon="add" label={t('myItems.create')} onPress={() => router.navigate('/create')} />
@@ -34,8 +55,7 @@ export function LiveItemList({ ownerId }: { ownerId: string }): ReactElement {
     <>
       <PagedList
         query={query}
-        // A deleted item loses its record at once, before the list has been reloaded.
-        isRowVisible={({ id, expiresAt }) => id in records && getRemainingMs(expiresAt) > 0}
+        isRowVisible={({ id }) => visibleIds.has(id)}
         skeleton={<ItemListSkeleton />}
         emptyState={emptyState}
         keyExtractor={(item) => item.id}

@@ -32,7 +32,8 @@ export function ShareContent({ itemId, isJustPublished }: ShareContentProps): Re
   // The phone's own records let a phrase be shared while offline.
   const item = record ?? data ?? recentEntry;
   const expiredCount = useRefetchOnExpiry(item && [item], refetch);
-  const isGone = expiredCount > 0 || hasErrorCode(error, 'not_found');
+  const isGone =
+    expiredCount > 0 || record?.status === 'removed' || hasErrorCode(error, 'not_found');
 
   if (item && !isGone && phrase) {
     return <PhraseSharing item={item} phrase={phrase} isJustPublished={isJustPublished} />;
