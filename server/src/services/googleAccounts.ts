@@ -9,6 +9,7 @@ import type { Executor } from '../db/database.js';
 import { runTransaction } from '../db/transaction.js';
 import { users, type UserRow } from '../models/users.js';
 import type { GoogleLogInRequest, Session } from '../schemas/auth.js';
+import { replaceAvatar } from './avatars.js';
 import { sendFirstVerificationCode } from './emailVerification.js';
 import { consumeRateLimits } from './rateLimits.js';
 import { endUserSessions, signInUser } from './sessions.js';
@@ -38,8 +39,9 @@ async function linkUserByEmail(transaction: Executor, identity: GoogleIdentity):
     return updateUser(transaction, user.id, { googleSubject: identity.subject });
   }
 
-  // Anyone could have registered this address, so their password and sessions must not survive.
+  // Anyone could have registered this address, so nothing that they set may survive.
   await endUserSessions(transaction, user.id);
+  await replaceAvatar(transaction, user.id, null);
   return updateUser(transaction, user.id, {
     googleSubject: identity.subject,
     emailVerified: true,

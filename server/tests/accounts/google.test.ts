@@ -1,8 +1,10 @@
 import { expect, test } from 'vitest';
 
+import { createJpeg } from '../fixtures/images.js';
 import { getMe, insertPasswordUser, logIn, signUp } from '../support/accounts.js';
 import { insertUser } from '../support/factories.js';
 import { createLocalGoogleVerifier, signIdToken } from '../support/googleKeyServer.js';
+import { uploadFile } from '../support/media.js';
 import { createClient, sendInParallel } from '../support/requests.js';
 import { createTestServer } from '../support/testServer.js';
 
@@ -75,6 +77,16 @@ test('locks out whoever registered the email first and never verified it', async
   expect(response.body.user).toMatchObject({ emailVerified: true, displayName: 'Ann Lee' });
   expect((await getMe(server, earlierSession)).status).toBe(401);
   expect((await logIn(server, { email: 'ann@gmail.com' })).status).toBe(401);
+});
+
+test('drops the avatar of whoever registered the email first and never verified it', async () => {
+  const server = await createGoogleServer();
+  const earlierUser = await insertUser(server, { email: 'ann@gmail.com', emailVerified: false });
+  await uploadFile(server, earlierUser, await createJpeg(), { route: '/me/avatar' }).expect(200);
+
+  const response = await logInWithGoogle(server);
+
+  expect(response.body.user.avatarUrl).toBeNull();
 });
 
 test('does not link an email that Google does not host', async () => {
