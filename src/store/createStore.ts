@@ -12,8 +12,10 @@ import { REMEMBER_REHYDRATED, rememberEnhancer, rememberReducer } from 'redux-re
 import { accountSlice } from './accountSlice';
 import { blockedAuthorsSlice } from './blockedAuthorsSlice';
 import { boardEditsSlice } from './boardEditsSlice';
+import { cancelledUploadsSlice } from './cancelledUploadsSlice';
 import { deviceSlice } from './deviceSlice';
 import { draftsSlice } from './draftsSlice';
+import { fileImportsSlice } from './fileImportsSlice';
 import { ownedItemsSlice } from './ownedItemsSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { recentPhrasesSlice } from './recentPhrasesSlice';
@@ -40,6 +42,7 @@ const PERSISTED_SLICES = [
 
 const rootReducer = combineSlices(
   ...PERSISTED_SLICES,
+  fileImportsSlice,
   sessionSlice,
   unsentTextsSlice,
   uploadsSlice,
