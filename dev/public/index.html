@@ -26,6 +26,11 @@
       textarea {
         outline: none;
       }
+      /* A browser scrolls a sheet's host to reveal a field while the sheet is sliding in, which
+         misplaces the sheet and cancels taps. A clipped element cannot scroll. */
+      div[style*='overflow: hidden;'] {
+        overflow: clip !important;
+      }
       /* Tailwind's reset greys an empty field, which axe reads as its placeholder's color. */
       :placeholder-shown {
         color: var(--placeholderTextColor) !important;
@@ -56,15 +61,6 @@
         font-weight: 700;
       }
     </style>
-    <script>
-      // Focusing a field in a sheet that is sliding in scrolls its clipped host, unlike on a phone.
-      function resetClippedScroll({ target }) {
-        const isClipped =
-          target.tagName === 'DIV' && getComputedStyle(target).overflowY === 'hidden';
-        if (isClipped) target.scrollTop = 0;
-      }
-      document.addEventListener('scroll', resetClippedScroll, { capture: true });
-    </script>
   </head>
   <body>
     <div id="root"></div>
