@@ -6,5 +6,6 @@ export const queryKeys = {
   pendingListings: ['pendingListings'],
   reportGroups: ['reportGroups'],
   item: (itemId: string) => ['item', itemId],
+  itemChanges: (itemId: string) => ['itemChanges', itemId],
   comments: (itemId: string) => ['comments', itemId],
 };

@@ -8,6 +8,7 @@ import { hasErrorCode } from '@/utils/requestError';
 import { useApiClient } from './ApiClientContext';
 import type { Item } from './generated/schema';
 import { getItem, waitForItemChange } from './items';
+import { queryKeys } from './queryKeys';
 import { useCacheItem } from './useItems';
 
 const POLL_INTERVAL_MS = 250;
@@ -30,7 +31,7 @@ export function useItemChanges({ id, version, expiresAt }: Item): { isReconnecti
 
   const { failureCount } = useQuery({
     // A new key aborts the waiting request, which belongs to another account or a dead connection.
-    queryKey: ['itemChanges', id, { version, expiresAt, userId, networkType }],
+    queryKey: [...queryKeys.itemChanges(id), { version, expiresAt, userId, networkType }],
     queryFn: async ({ client, queryKey, signal }) => {
       // A plain request answers at once, where a long poll would not show that the server is back.
       const isRetry = Boolean(client.getQueryState(queryKey)?.fetchFailureCount);

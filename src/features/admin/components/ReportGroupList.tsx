@@ -1,12 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { PagedList } from '@/components/PagedList';
 import { useReportGroupsQuery } from '@/services/useAdmin';
 
-import { QueueSkeleton } from './QueueSkeleton';
+import { QueueList } from './QueueList';
 import { ReportGroupCard } from './ReportGroupCard';
 import { SanctionSheet, type Sanction } from './SanctionSheet';
 
@@ -15,28 +12,15 @@ export function ReportGroupList(): ReactElement {
   const query = useReportGroupsQuery();
   const [sanction, setSanction] = useState<Sanction | null>(null);
 
-  const emptyState = (
-    <EmptyState
-      icon="outlined-flag"
-      color="success"
-      title={t('admin.reportsEmptyTitle')}
-      message={t('admin.reportsEmptyMessage')}
-    >
-      <Button
-        variant="secondary"
-        label={t('admin.refresh')}
-        isLoading={query.isFetching}
-        onPress={query.refetch}
-      />
-    </EmptyState>
-  );
-
   return (
     <>
-      <PagedList
+      <QueueList
         query={query}
-        skeleton={<QueueSkeleton />}
-        emptyState={emptyState}
+        emptyState={{
+          icon: 'outlined-flag',
+          title: t('admin.reportsEmptyTitle'),
+          message: t('admin.reportsEmptyMessage'),
+        }}
         keyExtractor={({ itemId }) => itemId}
         renderItem={({ item: group }) => (
           <ReportGroupCard key={group.itemId} group={group} onSanction={setSanction} />
