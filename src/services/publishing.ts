@@ -3,7 +3,7 @@ import { hasErrorCode } from '@/utils/requestError';
 
 import type { ApiClient } from './apiClient';
 import type { Item } from './generated/schema';
-import { deleteItem, lookUpItem } from './items';
+import { lookUpItem } from './items';
 
 // The largest item is several hundred kilobytes of text.
 const PUBLISH_TIMEOUT_MS = 30_000;
@@ -19,17 +19,19 @@ export function publishItem(
   });
 }
 
-/** Deletes the item that `attempt` created, if it created one. Resolves to that item's id. */
-export async function revertPublishAttempt(
+/** Resolves to the live item that `attempt` created, or to null when there is none. */
+export async function findAttemptedItem(
   api: ApiClient,
   { request }: PublishAttempt,
-): Promise<string | null> {
+  userId: string,
+): Promise<Item | null> {
   try {
     const item = await lookUpItem(api, request.phrase);
     // The phrase may open another item, even the user's own. Segment ids are unique to the draft.
-    if (item.segments[0]?.id !== request.segments[0]?.id) return null;
-    await deleteItem(api, item.id);
-    return item.id;
+    const hasDraftSegment = item.segments.some(({ id }) =>
+      request.segments.some((segment) => segment.id === id),
+    );
+    return item.author.id === userId && hasDraftSegment ? item : null;
   } catch (error) {
     if (hasErrorCode(error, 'not_found')) return null;
     throw error;

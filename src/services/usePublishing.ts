@@ -9,7 +9,9 @@ import { hasErrorCode, type RequestErrorCode } from '@/utils/requestError';
 
 import { useApiClient } from './ApiClientContext';
 import type { Item, PublishItemRequest } from './generated/schema';
-import { publishItem, revertPublishAttempt } from './publishing';
+import { ignoreNotFound } from './ignoreNotFound';
+import { deleteItem } from './items';
+import { findAttemptedItem, publishItem } from './publishing';
 import { queryKeys } from './queryKeys';
 import { useCacheItem } from './useItems';
 
@@ -22,11 +24,31 @@ const DEFINITE_REFUSAL_CODES: RequestErrorCode[] = [
   'media_unavailable',
 ];
 
+/** An item that an earlier attempt published, although its response never arrived. */
+export interface EarlierItem {
+  item: Item;
+  phrase: string;
+}
+
+export interface PublishOptions {
+  /** The user's decision about the `earlierItem` of the previous result. */
+  earlierItemChoice?: { itemId: string; action: 'delete' | 'keep' };
+  /** The request follows a `media_unavailable` refusal without another tap. */
+  isResumption?: boolean;
+}
+
+interface PublishVariables extends PublishOptions {
+  request: PublishItemRequest;
+}
+
+/** With `earlierItem`, nothing has been published or deleted. */
+type PublishResult = { item: Item; earlierItem?: never } | { earlierItem: EarlierItem };
+
 /** Publishes the user's draft exactly once, however many responses are lost. */
 export function usePublishDraftMutation(
   userId: string,
   onPublished: (item: Item) => void,
-): UseMutationResult<Item, Error, PublishItemRequest> {
+): UseMutationResult<PublishResult, Error, PublishVariables> {
   const api = useApiClient();
   const store = useAppStore();
   const queryClient = useQueryClient();
@@ -36,31 +58,39 @@ export function usePublishDraftMutation(
     store.dispatch(draftChanged({ userId, changes: { publishAttempt } }));
   }
 
-  async function prepareAttempt(request: PublishItemRequest): Promise<PublishAttempt> {
+  async function publishDraft({
+    request,
+    earlierItemChoice,
+  }: PublishVariables): Promise<PublishResult> {
     const previousAttempt = selectDraft(store.getState(), userId)?.publishAttempt;
-    if (previousAttempt) {
-      if (JSON.stringify(previousAttempt.request) === JSON.stringify(request)) {
-        return previousAttempt;
-      }
-      // The draft was edited since. The old key would return the old content, and a new key alone
-      // would leave that content live.
-      const deletedItemId = await revertPublishAttempt(api, previousAttempt);
-      if (deletedItemId) store.dispatch(itemDeleted(deletedItemId));
+    if (previousAttempt && JSON.stringify(previousAttempt.request) === JSON.stringify(request)) {
+      return { item: await publishItem(api, previousAttempt) };
+    }
+
+    if (earlierItemChoice?.action === 'delete') {
+      await deleteItem(api, earlierItemChoice.itemId).catch(ignoreNotFound);
+      store.dispatch(itemDeleted(earlierItemChoice.itemId));
+    } else if (previousAttempt && !earlierItemChoice) {
+      // The user may have shared or edited that item since, so only they can decide its deletion.
+      const item = await findAttemptedItem(api, previousAttempt, userId);
+      if (item) return { earlierItem: { item, phrase: previousAttempt.request.phrase } };
     }
 
     const attempt = { idempotencyKey: randomUUID(), request };
     storeAttempt(attempt);
-    return attempt;
+    return { item: await publishItem(api, attempt) };
   }
 
   return useMutation({
-    mutationFn: async (request) => publishItem(api, await prepareAttempt(request)),
-    onSuccess: (item, { phrase }) => {
+    mutationFn: publishDraft,
+    onSuccess: (result, { request }) => {
+      const { item, phrase } = result.earlierItem ?? { ...result, phrase: request.phrase };
       store.dispatch(ownPhraseLearned({ item, phrase }));
       cacheItem(item);
       void queryClient.invalidateQueries({ queryKey: queryKeys.ownedItems });
-      onPublished(item);
+      if (result.earlierItem) return;
       store.dispatch(draftDeleted(userId));
+      onPublished(item);
     },
     onError: (error) => {
       if (!hasErrorCode(error, ...DEFINITE_REFUSAL_CODES)) return;

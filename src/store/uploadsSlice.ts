@@ -21,7 +21,7 @@ function resetUpload(state: UploadsState, path: string): void {
   delete state.failures[path];
 }
 
-/** Unfinished uploads. Not stored, so a restart tries each of them again. */
+/** Running and failed uploads. Not stored, so a restart tries each of them again. */
 export const uploadsSlice = createSlice({
   name: 'uploads',
   initialState,
@@ -46,11 +46,6 @@ export const uploadsSlice = createSlice({
       // Uploads that failed with the previous session continue in the new one.
       .addCase(sessionStarted, () => initialState);
   },
-  selectors: {
-    selectUploadFailures: (state) => state.failures,
-    selectUploadProgress: (state, path: string) => state.progress[path],
-  },
 });
 
 export const { uploadProgressed, uploadFailed, uploadsRetried } = uploadsSlice.actions;
-export const { selectUploadFailures, selectUploadProgress } = uploadsSlice.selectors;

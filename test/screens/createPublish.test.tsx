@@ -1,10 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { buildAuthor, getTimestampInHours } from '../factories';
 import { createFakeServer, FAKE_PASSWORD } from '../fakeServer/createFakeServer';
 import { setIsOnline } from '../mocks/expoNetwork';
 import { renderApp } from '../renderApp';
-import { buildPdf, enterText, pressButton, renderDraft, restartApp } from '../renderDraft';
+import {
+  buildPdf,
+  buildText,
+  enterText,
+  pressButton,
+  renderDraft,
+  restartApp,
+} from '../renderDraft';
 
 async function publishDraft() {
   await pressButton('Publish');
@@ -199,14 +207,64 @@ test('publishes once when a lost response is retried after a restart', async () 
   expect(app.server.state.items).toMatchObject([{ item: { id: item.id } }]);
 });
 
-test('leaves nothing under the old phrase when it is changed after a lost response', async () => {
+test.each([
+  ['Replace it', ['quiet pine cabin trail']],
+  ['Keep both', ['amber river maple lantern', 'quiet pine cabin trail']],
+])('follows "%s" when the phrase is changed after a lost response', async (choice, phrases) => {
   const { server } = await renderDraft('/draft/details');
   await publishWithoutResponse(server);
+  await enterText('Key-phrase', 'quiet pine cabin trail');
+  await pressButton('Publish');
+
+  await pressButton(choice);
+
+  await screen.findByText('It’s live');
+  expect(server.state.items.map(({ phrase }) => phrase)).toEqual(phrases);
+});
+
+test('deletes nothing after a lost response when the replacement is cancelled', async () => {
+  const { server } = await renderDraft('/draft/details');
+  await publishWithoutResponse(server);
+  await enterText('Title', 'Sunday picnic');
+  await pressButton('Publish');
+
+  await pressButton('Cancel');
+
+  expect(listPublishedTitles(server)).toEqual(['Saturday picnic']);
+});
+
+test('does not offer to replace the item of another author that has the same segment id', async () => {
+  const segments = [buildText('Meet at the north gate.')];
+  const { server } = await renderDraft('/draft/details', { segments });
+  await publishOffline(server);
+  server.insertItem({ title: 'Copy', phrase: 'amber river maple lantern', segments });
 
   await enterText('Key-phrase', 'quiet pine cabin trail');
   await publishDraft();
 
-  expect(server.state.items).toMatchObject([{ phrase: 'quiet pine cabin trail' }]);
+  expect(listPublishedTitles(server)).toEqual(['Copy', 'Saturday picnic']);
+});
+
+test('stays on step 3 while the request runs', async () => {
+  const { server } = await renderDraft('/draft/content');
+  server.handlers.publishItem = () => new Promise(() => {});
+  await pressButton('Next');
+  await pressButton('Publish');
+  await screen.findByRole('button', { name: 'Publish', busy: true });
+
+  await act(async () => router.back());
+
+  expect(screen.getByText('Name it and set a timer')).toBeOnTheScreen();
+});
+
+test('removes the Create steps from the history after publishing', async () => {
+  await renderDraft('/draft/content');
+  await pressButton('Next');
+  await publishDraft();
+
+  await act(async () => router.back());
+
+  expect(router.canDismiss()).toBe(false);
 });
 
 test('keeps an older own item that has the phrase of an offline attempt', async () => {

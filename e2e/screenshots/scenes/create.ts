@@ -111,6 +111,21 @@ defineScenes('create', [
     },
   },
   {
+    name: 'Edited after a lost response',
+    async reachState(context) {
+      const draft = await reachDetails(context);
+      await context.page.route('**/items', async (route) => {
+        await route.fetch();
+        await route.abort();
+      });
+      await draft.getPublishButton().click();
+      await expect(context.page.getByText('You’re offline')).toBeVisible();
+      await draft.getButton('Suggest').click();
+      await draft.getPublishButton().click();
+      await expect(context.page.getByText('Already published')).toBeVisible();
+    },
+  },
+  {
     name: 'Unverified',
     async reachState({ page, api }) {
       const draft = new DraftPage(page);

@@ -14,6 +14,13 @@ async function openCamera(context: SceneContext, type: 'photo' | 'video') {
   return shutter;
 }
 
+async function capturePhoto(context: SceneContext) {
+  const shutter = await openCamera(context, 'photo');
+  await context.page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
+  await shutter.click();
+  await expect(context.page.getByText('Use photo')).toBeVisible();
+}
+
 defineScenes('segmentEditor', [
   {
     name: 'Text',
@@ -137,13 +144,13 @@ defineScenes('segmentEditor', [
   },
   { name: 'Camera', isMainScreen: true, reachState: (context) => openCamera(context, 'photo') },
   { name: 'Video camera without sound', reachState: (context) => openCamera(context, 'video') },
+  { name: 'Captured photo', reachState: capturePhoto },
   {
-    name: 'Captured photo',
+    name: 'Discard a capture',
     async reachState(context) {
-      const shutter = await openCamera(context, 'photo');
-      await context.page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
-      await shutter.click();
-      await expect(context.page.getByText('Use photo')).toBeVisible();
+      await capturePhoto(context);
+      await context.page.getByRole('button', { name: 'Close' }).click();
+      await expect(context.page.getByText('Discard this photo?')).toBeVisible();
     },
   },
   {

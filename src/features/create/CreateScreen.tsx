@@ -9,6 +9,7 @@ import { VerificationBanner } from '@/components/VerificationBanner';
 import type { User } from '@/services/generated/schema';
 import type { RootState } from '@/store/createStore';
 import { selectDraft, type Draft } from '@/store/draftsSlice';
+import { selectIsImporting } from '@/store/fileImportsSlice';
 import { useAppSelector, useCurrentUser } from '@/store/hooks';
 import { selectSegmentForm } from '@/store/segmentFormsSlice';
 
@@ -19,7 +20,11 @@ import { StepIndicator } from './components/StepIndicator';
 /** A draft in which the user has entered nothing is not worth offering. */
 function selectResumableDraft(state: RootState, userId: string): Draft | undefined {
   const draft = selectDraft(state, userId);
-  const hasContent = draft?.segments.length || draft?.title || selectSegmentForm(state, userId);
+  const hasContent =
+    draft?.segments.length ||
+    draft?.title ||
+    selectSegmentForm(state, userId) ||
+    selectIsImporting(state, userId);
   return hasContent ? draft : undefined;
 }
 

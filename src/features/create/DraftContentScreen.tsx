@@ -11,7 +11,8 @@ import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { SegmentEditor } from '@/features/segments/editor/SegmentEditor';
 import { draftChanged } from '@/store/draftsSlice';
-import { useAppDispatch } from '@/store/hooks';
+import { selectIsImporting } from '@/store/fileImportsSlice';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 import { DraftGate, type DraftProps } from './components/DraftGate';
 import { EmptyContent } from './components/EmptyContent';
@@ -21,6 +22,8 @@ function DraftContent({ user, draft }: DraftProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isEmpty = draft.segments.length === 0;
+  const isImporting = useAppSelector((state) => selectIsImporting(state, user.id));
+  const idleNote = isEmpty ? 'create.blocker.noSegments' : 'create.content.saved';
 
   return (
     <Screen>
@@ -50,10 +53,10 @@ function DraftContent({ user, draft }: DraftProps): ReactElement {
           </View>
         }
       />
-      <ActionFooter note={t(isEmpty ? 'create.blocker.noSegments' : 'create.content.saved')}>
+      <ActionFooter note={t(isImporting ? 'create.blocker.importing' : idleNote)}>
         <Button
           label={t('common.next')}
-          isDisabled={isEmpty}
+          isDisabled={isEmpty || isImporting}
           onPress={() => router.navigate('/draft/details')}
         />
       </ActionFooter>

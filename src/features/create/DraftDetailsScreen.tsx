@@ -1,7 +1,5 @@
-import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { ActionFooter } from '@/components/ActionFooter';
 import { Button } from '@/components/Button';
@@ -13,28 +11,19 @@ import { Text } from '@/components/Text';
 import { useUploadSummary } from '@/features/segments/uploads/useUploadSummary';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
 import { LIMITS } from '@/services/generated/constants';
-import type { Item } from '@/services/generated/schema';
-import { usePublishDraftMutation } from '@/services/usePublishing';
-import { toSegmentInputs } from '@/store/editableSegment';
-import { useAppSelector } from '@/store/hooks';
-import { selectMediaIdsByPath } from '@/store/uploadedMediaSlice';
 import { playErrorHaptic } from '@/utils/haptics';
 import { hasErrorCode } from '@/utils/requestError';
 
 import { AudienceFields } from './components/AudienceFields';
 import { DraftGate, type DraftProps } from './components/DraftGate';
+import { EarlierItemSheet } from './components/EarlierItemSheet';
 import { LifetimeField } from './components/LifetimeField';
 import { PhraseField } from './components/PhraseField';
 import { PublishNotices } from './components/PublishNotices';
 import { StepIndicator } from './components/StepIndicator';
-import { createPublishRequest } from './createPublishRequest';
 import { useDetailsForm } from './useDetailsForm';
 import { usePublishBlocker } from './usePublishBlocker';
-
-function showShareScreen({ id }: Item): void {
-  if (router.canDismiss()) router.dismissAll();
-  router.push({ pathname: '/items/[id]/share', params: { id, published: '1' } });
-}
+import { usePublishFlow } from './usePublishFlow';
 
 function isPhraseError(error: unknown): boolean {
   return hasErrorCode(error, 'phrase_taken', 'invalid_phrase');
@@ -44,10 +33,10 @@ function DraftDetails({ user, draft }: DraftProps): ReactElement {
   const { t } = useTranslation();
   const [wasUntitled] = useState(draft.title === '');
   const { control, handleSubmit, setError } = useDetailsForm(user.id, draft);
-  const mediaIds = useAppSelector(selectMediaIdsByPath);
   const uploads = useUploadSummary(draft.segments);
   const blocker = usePublishBlocker(user, draft, uploads);
-  const { mutate: publish, error, isPending } = usePublishDraftMutation(user.id, showShareScreen);
+  const { status, error, earlierItem, publish, cancel } = usePublishFlow(user.id, draft, uploads);
+  const isPublishing = status !== 'idle';
 
   useEffect(() => {
     if (!error) return;
@@ -55,29 +44,25 @@ function DraftDetails({ user, draft }: DraftProps): ReactElement {
     if (isPhraseError(error)) setError('phrase', { message: getErrorMessage(t, error) });
   }, [error, setError, t]);
 
-  function publishDraft(): void {
-    const segments = toSegmentInputs(draft.segments, mediaIds);
-    if (!segments) return;
-    Keyboard.dismiss();
-    publish(createPublishRequest(draft, segments));
-  }
-
   const footer = (
-    <ActionFooter note={blocker}>
+    <ActionFooter note={status === 'reuploading' ? t('create.details.reuploading') : blocker}>
       <Button
         label={t('create.details.publish')}
-        isDisabled={blocker !== ''}
-        isLoading={isPending}
-        onPress={() => void handleSubmit(publishDraft)()}
+        isDisabled={!isPublishing && blocker !== ''}
+        isLoading={isPublishing}
+        onPress={() => void handleSubmit(() => publish())()}
       />
     </ActionFooter>
   );
 
   return (
     <Screen>
-      <NavigationBar title={t(`create.newItem.${draft.kind}`)} />
+      <NavigationBar
+        title={t(`create.newItem.${draft.kind}`)}
+        onBack={status === 'sending' ? null : undefined}
+      />
       <StepIndicator step={3} />
-      <FormBody error={error} isLocked={isPending} footer={footer}>
+      <FormBody error={error} isLocked={isPublishing} footer={footer}>
         <Text role="heading" variant="title">
           {t('create.details.heading')}
         </Text>
@@ -95,6 +80,14 @@ function DraftDetails({ user, draft }: DraftProps): ReactElement {
         <LifetimeField control={control} />
         <AudienceFields control={control} kind={draft.kind} />
       </FormBody>
+      {earlierItem && (
+        <EarlierItemSheet
+          earlierItem={earlierItem}
+          draftPhrase={draft.phrase}
+          onPublish={publish}
+          onClose={cancel}
+        />
+      )}
     </Screen>
   );
 }

@@ -64,10 +64,19 @@ export const create = defineMessages({
       comments: 'Allow comments',
       commentsHint: 'From readers who are signed in',
       publish: 'Publish',
+      reuploading: 'Uploading your files again, then publishing…',
+    },
+    earlierItem: {
+      title: 'Already published',
+      message:
+        'Your earlier Publish went through, and “{{title}}” is live without your latest changes. Replacing it deletes it for good, with its comments.',
+      replace: 'Replace it',
+      keep: 'Keep both',
     },
     blocker: {
       unverified: 'You can publish once your email is verified.',
       noSegments: 'Add something to continue.',
+      importing: 'Adding your files…',
       noTitle: 'Add a title to publish.',
       titleTooLong: 'Shorten the title to publish.',
       phrase: 'Fix the key-phrase to publish.',
@@ -79,7 +88,6 @@ export const create = defineMessages({
     },
     notice: {
       offline: 'Your draft is safe. Tap Publish again when you’re back online.',
-      reupload: 'Some files have to be uploaded again. Tap Publish once they finish.',
       failedUploads_one: '{{count}} file didn’t upload.',
       failedUploads_other: '{{count}} files didn’t upload.',
     },
@@ -146,10 +154,19 @@ export const create = defineMessages({
       comments: '允许评论',
       commentsHint: '已登录的读者可以评论',
       publish: '发布',
+      reuploading: '正在重新上传文件，完成后自动发布…',
+    },
+    earlierItem: {
+      title: '已经发布过了',
+      message:
+        '上次发布已经成功，但“{{title}}”不含你之后的修改。替换后，它和它的评论会被永久删除。',
+      replace: '替换',
+      keep: '两个都保留',
     },
     blocker: {
       unverified: '验证邮箱后即可发布。',
       noSegments: '添加内容后即可继续。',
+      importing: '正在添加文件…',
       noTitle: '填写标题后即可发布。',
       titleTooLong: '缩短标题后即可发布。',
       phrase: '修改口令后即可发布。',
@@ -161,7 +178,6 @@ export const create = defineMessages({
     },
     notice: {
       offline: '草稿已保存。网络恢复后，请再点一次“发布”。',
-      reupload: '部分文件需要重新上传，完成后请再点一次“发布”。',
       failedUploads_one: '有 {{count}} 个文件未上传。',
       failedUploads_other: '有 {{count}} 个文件未上传。',
     },

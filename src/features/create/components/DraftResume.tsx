@@ -46,7 +46,7 @@ export function DraftResume({ user, draft }: DraftProps): ReactElement {
               {draft.title.trim() || t(`create.untitled.${draft.kind}`)}
             </Text>
             <Text variant="detail" color="muted">
-              {/* An open form is the draft's first part before it is done. */}
+              {/* An open form or a running import is the draft's first part. */}
               {t('create.resume.summary', { count: Math.max(1, draft.segments.length) })}
             </Text>
           </View>

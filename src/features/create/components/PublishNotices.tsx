@@ -21,9 +21,6 @@ function PublishErrorBanner({ error }: { error: unknown }): ReactElement {
       />
     );
   }
-  if (hasErrorCode(error, 'media_unavailable')) {
-    return <Banner icon="cloud-upload" color="warning" message={t('create.notice.reupload')} />;
-  }
   return <RequestErrorBanner error={error} />;
 }
 

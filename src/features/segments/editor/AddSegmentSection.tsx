@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { useDependencies } from '@/platform/DependenciesContext';
 import type { FileSegment, SegmentType } from '@/store/editableSegment';
+import { fileRefusalsDismissed, selectFileImport } from '@/store/fileImportsSlice';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import type { SegmentForm } from '@/store/segmentFormsSlice';
 
 import { AddSegmentGrid } from './AddSegmentGrid';
@@ -20,6 +22,7 @@ type Overlay =
   | { name: 'permission'; permission: 'camera' | 'library' };
 
 interface AddSegmentSectionProps {
+  editorId: string;
   freeSlotCount: number;
   onOpenForm: (type: SegmentForm['type']) => void;
   onImport: (segments: FileSegment[]) => void;
@@ -27,6 +30,7 @@ interface AddSegmentSectionProps {
 
 /** The six Add buttons, and the pickers, camera and permission notices that they lead to. */
 export function AddSegmentSection({
+  editorId,
   freeSlotCount,
   onOpenForm,
   onImport,
@@ -34,11 +38,20 @@ export function AddSegmentSection({
   const { t } = useTranslation();
   const { mediaPicker } = useDependencies();
   const [overlay, setOverlay] = useState<Overlay | null>(null);
-  const { busyType, refusals, clearRefusals, importFiles } = useFileImport({
+  const dispatch = useAppDispatch();
+  const fileImport = useAppSelector((state) => selectFileImport(state, editorId));
+  const busyType = fileImport?.isRunning ? fileImport.type : null;
+  const refusals = fileImport?.refusals ?? [];
+  const importFiles = useFileImport({
+    editorId,
     freeSlotCount,
     onImport,
     onPermissionDenied: () => setOverlay({ name: 'permission', permission: 'library' }),
   });
+
+  function clearRefusals(): void {
+    dispatch(fileRefusalsDismissed(editorId));
+  }
 
   function closeOverlay(): void {
     setOverlay(null);

@@ -6,8 +6,10 @@ import { useAnimatedRef } from 'react-native-reanimated';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { LIMITS } from '@/services/generated/constants';
+import { selectBoardEdit } from '@/store/boardEditsSlice';
+import { selectDraft } from '@/store/draftsSlice';
 import type { EditableSegment } from '@/store/editableSegment';
-import { useAppDispatch, useCurrentUser } from '@/store/hooks';
+import { useAppStore, useCurrentUser } from '@/store/hooks';
 import { segmentFormOpened, type SegmentForm } from '@/store/segmentFormsSlice';
 
 import { AddSegmentSection } from './AddSegmentSection';
@@ -17,7 +19,7 @@ import { SegmentRows } from './list/SegmentRows';
 import { useStableCallback } from './useStableCallback';
 
 interface SegmentEditorProps {
-  /** Keys the stored half-typed form: the user id for a draft, the item id for a Board. */
+  /** Keys the half-typed form and the import: the user id for a draft, the item id for a Board. */
   editorId: string;
   segments: EditableSegment[];
   /** Called for completed changes only, never with a half-typed or empty segment. */
@@ -38,23 +40,25 @@ export function SegmentEditor({
   footer,
 }: SegmentEditorProps): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const user = useCurrentUser();
   const scrollViewRef = useAnimatedRef<ScrollView>();
   const [segmentToDelete, setSegmentToDelete] = useState<EditableSegment | null>(null);
 
   function openForm(form: SegmentForm): void {
-    if (user) dispatch(segmentFormOpened({ editorId, ownerId: user.id, form }));
+    if (user) store.dispatch(segmentFormOpened({ editorId, ownerId: user.id, form }));
   }
 
   const editSegment = useStableCallback((segment: TypedSegment) =>
     openForm(toSegmentForm(segment)),
   );
 
-  // Stable, because picking takes long enough for `segments` to change meanwhile.
-  const appendSegments = useStableCallback((addedSegments: EditableSegment[]) =>
-    onChange([...segments, ...addedSegments]),
-  );
+  // An import can end after unmounting, when only the store knows the latest segments.
+  const appendSegments = useStableCallback((addedSegments: EditableSegment[]) => {
+    const state = store.getState();
+    const unsavedWork = selectDraft(state, editorId) ?? selectBoardEdit(state, editorId);
+    onChange([...(unsavedWork?.segments ?? segments), ...addedSegments]);
+  });
 
   const requestDeletion = useStableCallback((segment: EditableSegment) => {
     if (segments.length === 1 && onDeleteLastSegment) return onDeleteLastSegment();
@@ -80,6 +84,7 @@ export function SegmentEditor({
           />
         )}
         <AddSegmentSection
+          editorId={editorId}
           freeSlotCount={LIMITS.segmentMaxCount - segments.length}
           onOpenForm={(type) => openForm(createEmptyForm(type))}
           onImport={appendSegments}

@@ -1,93 +1,92 @@
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PickedFile, PickResult } from '@/platform/dependencies';
 import { useDependencies } from '@/platform/DependenciesContext';
 import { LIMITS } from '@/services/generated/constants';
 import type { FileSegment, MediaType } from '@/store/editableSegment';
+import { fileImportFinished, fileImportStarted, selectFileImport } from '@/store/fileImportsSlice';
+import { useAppStore, useCurrentUser } from '@/store/hooks';
 import { playErrorHaptic } from '@/utils/haptics';
 
 import { describeLimitViolation } from './fileLimits';
 
 interface FileImportOptions {
+  editorId: string;
   /** How many more segments the item can hold. */
   freeSlotCount: number;
+  /** May be called after the editor has unmounted. */
   onImport: (segments: FileSegment[]) => void;
   onPermissionDenied: () => void;
 }
 
-interface FileImport {
-  busyType: MediaType | null;
-  /** One message for each file of the last import that was not added. */
+interface ImportResult {
+  segments: FileSegment[];
   refusals: string[];
-  clearRefusals: () => void;
-  importFiles: (type: MediaType, pickFiles: () => Promise<PickResult>) => Promise<void>;
 }
 
-/** Turns picked files into segments: checks the limits, and moves each file into the drafts. */
+type PickFiles = () => Promise<PickResult>;
+
+/** Returns a function that picks files, checks their limits, and stores them as segments. */
 export function useFileImport({
+  editorId,
   freeSlotCount,
   onImport,
   onPermissionDenied,
-}: FileImportOptions): FileImport {
+}: FileImportOptions): (type: MediaType, pickFiles: PickFiles) => Promise<void> {
   const { t } = useTranslation();
-  const { draftFiles } = useDependencies();
-  const [busyType, setBusyType] = useState<MediaType | null>(null);
-  const [refusals, setRefusals] = useState<string[]>([]);
-  const isMountedRef = useRef(false);
+  const { draftFiles, reportError } = useDependencies();
+  const store = useAppStore();
+  const user = useCurrentUser();
 
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
-
-  function addRefusal(message: string): void {
-    playErrorHaptic();
-    setRefusals((messages) => [...messages, message]);
-  }
-
-  async function saveFiles(type: MediaType, files: PickedFile[]): Promise<FileSegment[]> {
+  async function saveFiles(type: MediaType, files: PickedFile[]): Promise<ImportResult> {
     const segments: FileSegment[] = [];
+    const refusals: string[] = [];
     for (const pickedFile of files) {
       const { uri, ...file } = pickedFile;
       // Some Android pickers ignore the selection limit.
       if (segments.length === freeSlotCount) {
-        addRefusal(t('segmentEditor.refusal.full', { max: LIMITS.segmentMaxCount }));
+        refusals.push(t('segmentEditor.refusal.full', { max: LIMITS.segmentMaxCount }));
         break;
       }
       const violation = describeLimitViolation(t, type, pickedFile);
       if (violation) {
-        addRefusal(violation);
+        refusals.push(violation);
         continue;
       }
       try {
         const path = await draftFiles.saveFile({ uri, name: file.name });
         segments.push({ id: randomUUID(), type, file: { ...file, path } });
       } catch {
-        addRefusal(t('segmentEditor.refusal.notSaved', { name: file.name }));
+        refusals.push(t('segmentEditor.refusal.notSaved', { name: file.name }));
       }
     }
-    return segments;
+    return { segments, refusals };
   }
 
-  async function importFiles(type: MediaType, pickFiles: () => Promise<PickResult>): Promise<void> {
-    setRefusals([]);
-    setBusyType(type);
+  async function pickAndSaveFiles(type: MediaType, pickFiles: PickFiles): Promise<ImportResult> {
     try {
       const result = await pickFiles();
       if (result.status === 'permission-denied') onPermissionDenied();
-      const segments = result.status === 'picked' ? await saveFiles(type, result.files) : [];
-      // Leaving cancels the import: a closed editor's segment list would overwrite newer edits.
-      if (segments.length > 0 && isMountedRef.current) onImport(segments);
+      return await saveFiles(type, result.status === 'picked' ? result.files : []);
     } catch {
-      addRefusal(t('segmentEditor.refusal.unreadable'));
-    } finally {
-      setBusyType(null);
+      return { segments: [], refusals: [t('segmentEditor.refusal.unreadable')] };
     }
   }
 
-  return { busyType, refusals, clearRefusals: () => setRefusals([]), importFiles };
+  return async function importFiles(type, pickFiles): Promise<void> {
+    if (!user) return;
+    const id = randomUUID();
+    store.dispatch(fileImportStarted({ editorId, id, ownerId: user.id, type }));
+    const { segments, refusals } = await pickAndSaveFiles(type, pickFiles);
+
+    const isAbandoned = selectFileImport(store.getState(), editorId)?.id !== id;
+    if (isAbandoned) {
+      for (const { file } of segments) draftFiles.deleteFile(file.path).catch(reportError);
+      return;
+    }
+    if (segments.length > 0) onImport(segments);
+    if (refusals.length > 0) playErrorHaptic();
+    store.dispatch(fileImportFinished({ editorId, refusals }));
+  };
 }

@@ -1,10 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectUser } from '@/store/accountSlice';
+import { selectCancelledPaths } from '@/store/cancelledUploadsSlice';
 import type { RootState } from '@/store/createStore';
 import { listFiles, type DraftFile } from '@/store/editableSegment';
 import { selectMediaIdsByPath } from '@/store/uploadedMediaSlice';
-import { selectUploadFailures } from '@/store/uploadsSlice';
+import type { UploadFailureReason } from '@/store/uploadsSlice';
 
 // More would split a phone's bandwidth without finishing sooner.
 const MAX_CONCURRENT_UPLOAD_COUNT = 2;
@@ -26,6 +27,15 @@ const selectOwnedFiles = createSelector(
 
 export const selectReferencedPaths = createSelector([selectOwnedFiles], (ownedFiles) =>
   ownedFiles.flatMap(({ files }) => files.map(({ path }) => path)),
+);
+
+/** Why each upload waits for the user's Retry, by file path. */
+export const selectUploadFailures = createSelector(
+  [(state: RootState) => state.uploads.failures, selectCancelledPaths],
+  (failures, cancelledPaths): Record<string, UploadFailureReason> => ({
+    ...failures,
+    ...Object.fromEntries(cancelledPaths.map((path) => [path, 'cancelled'])),
+  }),
 );
 
 /** The files to upload now. A started upload keeps its slot when segments are reordered. */

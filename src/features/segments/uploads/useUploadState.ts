@@ -4,11 +4,9 @@ import { selectUser } from '@/store/accountSlice';
 import type { RootState } from '@/store/createStore';
 import { useAppSelector } from '@/store/hooks';
 import { selectMediaIdsByPath } from '@/store/uploadedMediaSlice';
-import {
-  selectUploadFailures,
-  selectUploadProgress,
-  type UploadFailureReason,
-} from '@/store/uploadsSlice';
+import type { UploadFailureReason } from '@/store/uploadsSlice';
+
+import { selectUploadFailures } from './selectors';
 
 export type UploadState =
   | { status: 'uploaded' | 'queued' | 'unverified' }
@@ -22,7 +20,7 @@ function selectUploadState(state: RootState, path: string): UploadState {
   const reason = selectUploadFailures(state)[path];
   if (reason) return { status: 'failed', reason };
 
-  const fraction = selectUploadProgress(state, path);
+  const fraction = state.uploads.progress[path];
   return fraction === undefined ? { status: 'queued' } : { status: 'uploading', fraction };
 }
 

@@ -1,7 +1,9 @@
 import { listFiles, type EditableSegment } from '@/store/editableSegment';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectMediaIdsByPath } from '@/store/uploadedMediaSlice';
-import { selectUploadFailures, uploadsRetried } from '@/store/uploadsSlice';
+import { uploadsRetried } from '@/store/uploadsSlice';
+
+import { selectUploadFailures } from './selectors';
 
 export interface UploadSummary {
   /** Uploads that are running or waiting to start. */

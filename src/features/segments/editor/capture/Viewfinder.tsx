@@ -14,7 +14,7 @@ import { formatPlaybackTime } from '@/utils/formatPlaybackTime';
 import { useClockValue } from '@/utils/useClockValue';
 
 import { CaptureLayout } from './CaptureLayout';
-import { useCapture, type Capture, type CaptureType } from './useCapture';
+import { useCapture, type CaptureOptions } from './useCapture';
 
 // At this rate a recording of the maximum duration stays under the upload size limit.
 const VIDEO_BITS_PER_SEC = 5_000_000;
@@ -27,24 +27,19 @@ function RecordingTimer({ startTime }: { startTime: number }): ReactElement {
   return <Badge icon="fiber-manual-record" color="danger" label={label} />;
 }
 
-interface ViewfinderProps {
-  type: CaptureType;
+interface ViewfinderProps extends CaptureOptions {
   isMuted: boolean;
-  onCapture: (capture: Capture) => void;
   onClose: () => void;
 }
 
-export function Viewfinder({ type, isMuted, onCapture, onClose }: ViewfinderProps): ReactElement {
+export function Viewfinder({ isMuted, onClose, ...options }: ViewfinderProps): ReactElement {
+  const { type, recordingStartTime } = options;
   const { t } = useTranslation();
   const cameraRef = useRef<CameraView>(null);
   const [status, setStatus] = useState<'starting' | 'ready' | 'unavailable'>('starting');
   const [facing, setFacing] = useState<CameraType>('back');
   const [isFlashOn, setIsFlashOn] = useState(false);
-  const { recordingStartTime, isTakingPhoto, hasFailed, pressShutter } = useCapture(
-    cameraRef,
-    type,
-    onCapture,
-  );
+  const { isTakingPhoto, hasFailed, pressShutter } = useCapture(cameraRef, options);
   const isRecording = recordingStartTime !== null;
   const isShutterDisabled = status !== 'ready' || isTakingPhoto;
 

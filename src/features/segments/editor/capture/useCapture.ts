@@ -13,9 +13,15 @@ export type CaptureType = Capture['type'];
 const MAX_DURATION_SEC = LIMITS.videoMaxDurationSec - 1;
 const MAX_FILE_BYTES = Math.floor(LIMITS.videoMaxBytes * 0.97);
 
-interface CaptureControls {
+export interface CaptureOptions {
+  type: CaptureType;
   /** `Date.now()` at the start of the running recording. */
   recordingStartTime: number | null;
+  onRecordingChange: (startTime: number | null) => void;
+  onCapture: (capture: Capture) => void;
+}
+
+interface CaptureControls {
   isTakingPhoto: boolean;
   hasFailed: boolean;
   /** Takes a photo, starts a recording, or stops the running one. */
@@ -24,10 +30,8 @@ interface CaptureControls {
 
 export function useCapture(
   cameraRef: RefObject<CameraView | null>,
-  type: CaptureType,
-  onCapture: (capture: Capture) => void,
+  { type, recordingStartTime, onRecordingChange, onCapture }: CaptureOptions,
 ): CaptureControls {
-  const [recordingStartTime, setRecordingStartTime] = useState<number | null>(null);
   const [isTakingPhoto, setIsTakingPhoto] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
 
@@ -39,7 +43,7 @@ export function useCapture(
 
   async function recordVideo(camera: CameraView): Promise<Capture> {
     const startTime = Date.now();
-    setRecordingStartTime(startTime);
+    onRecordingChange(startTime);
     const recording = await camera.recordAsync({
       maxDuration: MAX_DURATION_SEC,
       maxFileSize: MAX_FILE_BYTES,
@@ -64,9 +68,9 @@ export function useCapture(
       setHasFailed(true);
     } finally {
       setIsTakingPhoto(false);
-      setRecordingStartTime(null);
+      onRecordingChange(null);
     }
   }
 
-  return { recordingStartTime, isTakingPhoto, hasFailed, pressShutter };
+  return { isTakingPhoto, hasFailed, pressShutter };
 }

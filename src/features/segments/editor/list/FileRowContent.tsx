@@ -5,9 +5,10 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
+import { uploadCancelled } from '@/store/cancelledUploadsSlice';
 import type { FileSegment } from '@/store/editableSegment';
 import { useAppDispatch } from '@/store/hooks';
-import { uploadFailed, uploadsRetried } from '@/store/uploadsSlice';
+import { uploadsRetried } from '@/store/uploadsSlice';
 
 import type { SegmentDescription } from './describeSegment';
 import { FailedUploadContent } from './FailedUploadContent';
@@ -73,7 +74,7 @@ export function FileRowContent({
           icon="close"
           color="muted"
           label={t('segmentEditor.upload.cancel', { title })}
-          onPress={() => dispatch(uploadFailed({ path, reason: 'cancelled' }))}
+          onPress={() => dispatch(uploadCancelled(path))}
         />
       ) : (
         deleteButton
