@@ -1,8 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import { createUniqueEmail, createUniquePhrase, expect, expectAccessible, test } from './fixtures';
 import { DraftPage } from './fixtures/drafts';
 import { abortRequests } from './fixtures/network';
+import { openPhrase } from './fixtures/openPhrase';
 import { createPdfFile, createPhotoFile, createVideoFile } from './fixtures/sampleFiles';
 import { API_URL } from './settings';
 
@@ -10,12 +9,6 @@ const WIFI_ROWS = [
   ['Wi-Fi', 'Lakeside-5G'],
   ['Password', 'loon-paddle-42'],
 ];
-
-async function openPhrase(page: Page, phrase: string) {
-  await page.goto('/');
-  await page.getByRole('textbox', { name: 'Key-phrase' }).fill(phrase);
-  await page.getByRole('button', { name: 'Open', exact: true }).click();
-}
 
 async function publishDraft(draft: DraftPage) {
   await draft.getPublishButton().click();
@@ -149,7 +142,7 @@ test('an unverified user sees the verification notice and cannot publish', async
   await expect(draft.getPublishButton()).toBeDisabled();
 });
 
-test('an edit after a lost response replaces the item that was published', async ({
+test('an edit after a lost response can replace the item that was published', async ({
   page,
   api,
 }) => {
@@ -165,7 +158,9 @@ test('an edit after a lost response replaces the item that was published', async
   await expect(page.getByText('You’re offline')).toBeVisible();
 
   await draft.getField('Title').fill('Second title');
-  await publishDraft(draft);
+  await draft.getPublishButton().click();
+  await draft.getButton('Replace it').click();
+  await expect(page.getByText('It’s live')).toBeVisible();
 
   expect(await api.send('GET', '/me/items', { user })).toMatchObject({
     items: [{ title: 'Second title' }],

@@ -47,7 +47,7 @@ function DraftDetails({ user, draft }: DraftProps): ReactElement {
   const footer = (
     <ActionFooter note={status === 'reuploading' ? t('create.details.reuploading') : blocker}>
       <Button
-        label={t('create.details.publish')}
+        label={t(isPublishing ? 'create.details.publishing' : 'create.details.publish')}
         isDisabled={!isPublishing && blocker !== ''}
         isLoading={isPublishing}
         onPress={() => void handleSubmit(() => publish())()}
@@ -74,6 +74,8 @@ function DraftDetails({ user, draft }: DraftProps): ReactElement {
           placeholder={t(`create.details.titlePlaceholder.${draft.kind}`)}
           characterLimit={LIMITS.titleMaxLength}
           autoFocus={wasUntitled}
+          multiline
+          submitBehavior="blurAndSubmit"
           returnKeyType="done"
         />
         <PhraseField control={control} />

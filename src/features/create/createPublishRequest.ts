@@ -7,7 +7,8 @@ export function createPublishRequest(draft: Draft, segments: SegmentInput[]): Pu
 
   return {
     kind,
-    title: draft.title.trim(),
+    // The field wraps, so it accepts pasted line breaks.
+    title: draft.title.trim().replace(/\s*[\r\n]\s*/g, ' '),
     phrase: normalizePhrase(draft.phrase),
     segments,
     commentsEnabled,

@@ -64,6 +64,7 @@ export const create = defineMessages({
       comments: 'Allow comments',
       commentsHint: 'From readers who are signed in',
       publish: 'Publish',
+      publishing: 'Publishing…',
       reuploading: 'Uploading your files again, then publishing…',
     },
     earlierItem: {
@@ -154,6 +155,7 @@ export const create = defineMessages({
       comments: '允许评论',
       commentsHint: '已登录的读者可以评论',
       publish: '发布',
+      publishing: '正在发布…',
       reuploading: '正在重新上传文件，完成后自动发布…',
     },
     earlierItem: {

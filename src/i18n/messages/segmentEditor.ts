@@ -46,8 +46,8 @@ export const segmentEditor = defineMessages({
       confirm: 'Discard',
     },
     problem: {
-      textTooLong: 'Text holds {{limits.textMaxLength}} characters. Split it in two.',
-      cellTooLong: 'A cell holds {{limits.tableCellMaxLength}} characters.',
+      textTooLong: 'Text can be up to {{limits.textMaxLength}} characters. Split it in two.',
+      cellTooLong: 'A cell can be up to {{limits.tableCellMaxLength}} characters.',
       invalidLink: 'Not a valid YouTube link.',
     },
     text: {
@@ -68,6 +68,7 @@ export const segmentEditor = defineMessages({
         'That would make {{rowCount}} rows, and a table holds {{max}}. Copy fewer rows.',
       summary_one: '{{count}} row · {{labels}}',
       summary_other: '{{count}} rows · {{labels}}',
+      labelSeparator: ', ',
       empty: 'Fill in a row to continue.',
     },
     youtube: {
@@ -135,6 +136,7 @@ export const segmentEditor = defineMessages({
       pasteTooLong: '粘贴后会有 {{rowCount}} 行，表格最多 {{max}} 行。请少复制几行。',
       summary_one: '{{count}} 行 · {{labels}}',
       summary_other: '{{count}} 行 · {{labels}}',
+      labelSeparator: '、',
       empty: '填写一行后即可完成。',
     },
     youtube: {

@@ -65,6 +65,8 @@ export function PhraseField({ control }: { control: Control<DetailsValues> }): R
         submitBehavior="blurAndSubmit"
         returnKeyType="done"
         autoComplete="off"
+        // Typing replaces the suggestion.
+        selectTextOnFocus
       />
       {!fieldState.error && <PhraseHint phrase={field.value} />}
     </View>

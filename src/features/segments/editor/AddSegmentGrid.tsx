@@ -37,7 +37,7 @@ export function AddSegmentGrid({ isFull, busyType, onAdd }: AddSegmentGridProps)
           message={t('segmentEditor.full', { max: LIMITS.segmentMaxCount })}
         />
       )}
-      <View className={clsx('flex-row flex-wrap gap-2.5', isFull && 'opacity-50')}>
+      <View className={clsx('flex-row flex-wrap gap-2.5', isFull && 'mt-1.5 opacity-50')}>
         {TYPES.map((type) => (
           <Pressable
             key={type}

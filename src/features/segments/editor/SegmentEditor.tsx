@@ -18,6 +18,9 @@ import { SegmentFormSheet } from './forms/SegmentFormSheet';
 import { SegmentRows } from './list/SegmentRows';
 import { useStableCallback } from './useStableCallback';
 
+// A new row takes its height in the list only after it has been measured.
+const ROW_LAYOUT_DELAY_MS = 350;
+
 interface SegmentEditorProps {
   /** Keys the half-typed form and the import: the user id for a draft, the item id for a Board. */
   editorId: string;
@@ -58,6 +61,8 @@ export function SegmentEditor({
     const state = store.getState();
     const unsavedWork = selectDraft(state, editorId) ?? selectBoardEdit(state, editorId);
     onChange([...(unsavedWork?.segments ?? segments), ...addedSegments]);
+    // Keeps the new row and the Add buttons in view.
+    setTimeout(() => scrollViewRef.current?.scrollToEnd(), ROW_LAYOUT_DELAY_MS);
   });
 
   const requestDeletion = useStableCallback((segment: EditableSegment) => {
@@ -91,7 +96,12 @@ export function SegmentEditor({
         />
         {footer}
       </ScreenScrollView>
-      <SegmentFormSheet editorId={editorId} segments={segments} onChange={onChange} />
+      <SegmentFormSheet
+        editorId={editorId}
+        segments={segments}
+        onChange={onChange}
+        onAppend={appendSegments}
+      />
       {segmentToDelete && (
         <ConfirmSheet
           title={t(`segmentEditor.deleteTitle.${segmentToDelete.type}`)}

@@ -19,6 +19,7 @@ interface SegmentFormSheetProps {
   editorId: string;
   segments: EditableSegment[];
   onChange: (segments: EditableSegment[]) => void;
+  onAppend: (segments: EditableSegment[]) => void;
 }
 
 /** Shows the editor's open form, including one that was open when the app was last closed. */
@@ -26,6 +27,7 @@ export function SegmentFormSheet({
   editorId,
   segments,
   onChange,
+  onAppend,
 }: SegmentFormSheetProps): ReactElement | null {
   const { t } = useTranslation();
   const { showError } = useToast();
@@ -56,7 +58,7 @@ export function SegmentFormSheet({
     }
 
     if (isNew) {
-      onChange([...segments, segment]);
+      onAppend([segment]);
     } else if (isFormChanged()) {
       onChange(segments.map((other) => (other.id === segment.id ? segment : other)));
     }

@@ -71,11 +71,11 @@ export function YoutubeFields({
           </View>
           <View className="flex-1">
             <Text variant="rowStrong">{t('segmentView.youtubeUntitled')}</Text>
-            <Text variant="detail" color="muted">
-              {t('segmentEditor.youtube.startsAt', {
-                time: formatPlaybackTime(video.startSec ?? 0),
-              })}
-            </Text>
+            {video.startSec !== null && (
+              <Text variant="detail" color="muted">
+                {t('segmentEditor.youtube.startsAt', { time: formatPlaybackTime(video.startSec) })}
+              </Text>
+            )}
           </View>
         </Card>
       )}

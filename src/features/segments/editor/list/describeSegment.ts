@@ -25,7 +25,11 @@ export function describeSegment(t: TFunction, segment: EditableSegment): Segment
     case 'text':
       return { title, summary: createExcerpt(segment.text) };
     case 'table': {
-      const labels = createExcerpt(segment.rows.map(([label, value]) => label || value).join(', '));
+      const labels = createExcerpt(
+        segment.rows
+          .map(([label, value]) => label || value)
+          .join(t('segmentEditor.table.labelSeparator')),
+      );
       return {
         title,
         summary: t('segmentEditor.table.summary', { count: segment.rows.length, labels }),
