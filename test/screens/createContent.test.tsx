@@ -119,6 +119,16 @@ test('leaves the empty rows out of a table', async () => {
   expect(await screen.findByText('1 row · Wi-Fi')).toBeOnTheScreen();
 });
 
+test('adds a row when the keyboard inserts a line break in the last cell', async () => {
+  await renderDraft('/draft/content');
+  await pressButton('Add table');
+  await enterText('Row 3 value', 'Friday');
+
+  await enterText('Row 3 value', 'Friday\n');
+
+  expect(screen.getByText('4 of 50 rows')).toBeOnTheScreen();
+});
+
 test('refuses a paste of more than 50 rows, naming the limit', async () => {
   await renderDraft('/draft/content');
   await pressButton('Add table');

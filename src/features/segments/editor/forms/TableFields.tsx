@@ -36,17 +36,6 @@ export function TableFields({ rows, onChange }: TableFieldsProps): ReactElement 
     setFocusedCell({ rowIndex: rows.length, columnIndex: 0 });
   }
 
-  const changeCell = useStableCallback((address: CellAddress, text: string) => {
-    const changedRows = applyCellInput(rows, address, text);
-    if (changedRows.length <= LIMITS.tableMaxRows) return onChange(changedRows);
-    showError(
-      t('segmentEditor.table.pasteTooLong', {
-        rowCount: changedRows.length,
-        max: LIMITS.tableMaxRows,
-      }),
-    );
-  });
-
   const focusNextCell = useStableCallback(({ rowIndex, columnIndex }: CellAddress) => {
     if (columnIndex === 0) {
       setFocusedCell({ rowIndex, columnIndex: 1 });
@@ -55,6 +44,21 @@ export function TableFields({ rows, onChange }: TableFieldsProps): ReactElement 
     } else if (!isFull) {
       addRow();
     }
+  });
+
+  const changeCell = useStableCallback((address: CellAddress, text: string) => {
+    // Some keyboards insert a line break for the return key instead of submitting.
+    if (text === `${rows[address.rowIndex]?.[address.columnIndex]}\n`)
+      return focusNextCell(address);
+
+    const changedRows = applyCellInput(rows, address, text);
+    if (changedRows.length <= LIMITS.tableMaxRows) return onChange(changedRows);
+    showError(
+      t('segmentEditor.table.pasteTooLong', {
+        rowCount: changedRows.length,
+        max: LIMITS.tableMaxRows,
+      }),
+    );
   });
 
   const removeRow = useStableCallback((rowIndex: number) => {

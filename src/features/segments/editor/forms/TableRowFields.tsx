@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { useWindowDimensions, View, type TextInput } from 'react-native';
 
 import { CharacterCounter } from '@/components/CharacterCounter';
 import { IconButton } from '@/components/IconButton';
@@ -17,6 +17,8 @@ const COLUMNS = [
   { columnIndex: 0, name: 'label' },
   { columnIndex: 1, name: 'value' },
 ] as const;
+// Above this scale, a word no longer fits the label column.
+const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.5;
 
 interface TableRowFieldsProps {
   row: TableRow;
@@ -41,21 +43,26 @@ export const TableRowFields = memo(function TableRowFields({
   const { t } = useTranslation();
   const focusedInputRef = useRef<TextInput>(null);
   const rowNumber = rowIndex + 1;
+  const isStacked = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
+  const labelCellClasses = isStacked ? 'w-full' : 'w-[37%] border-r border-border';
 
   useEffect(() => {
     focusedInputRef.current?.focus();
   }, [focusedColumnIndex]);
 
   return (
-    <View className={clsx('flex-row', rowIndex > 0 && 'border-t border-border')}>
+    <View
+      className={clsx(
+        'flex-row',
+        isStacked && 'flex-wrap',
+        rowIndex > 0 && 'border-t border-border',
+      )}
+    >
       {COLUMNS.map(({ columnIndex, name }) => {
         const address = { rowIndex, columnIndex };
         const cell = row[columnIndex];
         return (
-          <View
-            key={name}
-            className={columnIndex === 0 ? 'w-[37%] border-r border-border' : 'flex-1'}
-          >
+          <View key={name} className={columnIndex === 0 ? labelCellClasses : 'flex-1'}>
             <FormInput
               {...VERBATIM_INPUT_PROPS}
               ref={columnIndex === focusedColumnIndex ? focusedInputRef : undefined}

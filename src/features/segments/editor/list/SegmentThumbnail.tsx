@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconTile } from '@/components/IconTile';
@@ -19,11 +19,16 @@ export function SegmentThumbnail({ segment }: { segment: EditableSegment }): Rea
   const localSource = segment.type === 'photo' ? fileUri : videoFrame;
   const source =
     segment.type === 'youtube' ? getYoutubeThumbnailUrl(segment.youtubeId) : localSource;
+  const [isLoaded, setIsLoaded] = useState(false);
 
   return (
     <View aria-hidden className="overflow-hidden rounded-[14px]">
       <IconTile {...SEGMENT_APPEARANCE[segment.type]} />
-      {segment.type === 'photo' && 'media' in segment && <PhotoPreview media={segment.media} />}
+      {/* Hides the icon, and keeps dark strokes of a transparent picture visible. */}
+      {isLoaded && <View className="absolute inset-0 bg-onFill" />}
+      {segment.type === 'photo' && 'media' in segment && (
+        <PhotoPreview media={segment.media} onLoad={() => setIsLoaded(true)} />
+      )}
       {source && (
         <Image
           accessibilityLabel=""
@@ -31,6 +36,7 @@ export function SegmentThumbnail({ segment }: { segment: EditableSegment }): Rea
           cachePolicy="memory"
           autoplay={false}
           transition={200}
+          onLoad={() => setIsLoaded(true)}
           style={StyleSheet.absoluteFill}
         />
       )}

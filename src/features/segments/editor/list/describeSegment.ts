@@ -47,7 +47,7 @@ export function describeSegment(t: TFunction, segment: EditableSegment): Segment
       if (segment.type === 'pdf') return { title: name ?? title, summary: `${title} · ${size}` };
       return {
         title,
-        summary: durationSec ? `${formatPlaybackTime(durationSec)} · ${size}` : size,
+        summary: durationSec ? `${formatPlaybackTime(Math.max(1, durationSec))} · ${size}` : size,
       };
     }
   }
