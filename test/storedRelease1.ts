@@ -21,7 +21,7 @@ export const STORED_RELEASE_1 = {
     "remote":null,
     "sentSegments":[{"id":"checkout","type":"text","text":"Check out by noon."}]}}`,
 
-  'sayso:cancelledUploads': `["drafts/66666666-6666-4666-8666-666666666666/tour.mp4"]`,
+  'sayso:cancelledUploads': `["${DRAFT_FILE_PATH}"]`,
 
   'sayso:device': `{"id":"44444444-4444-4444-8444-444444444444"}`,
 
