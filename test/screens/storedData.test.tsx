@@ -179,6 +179,7 @@ describe('account deletion', () => {
         account: { user: null },
         blockedAuthors: { 'blocked-author': { id: 'blocked-author', displayName: 'Quick Prizes' } },
         boardEdits: {},
+        cancelledUploads: [],
         device: { id: '44444444-4444-4444-8444-444444444444' },
         drafts: {},
         ownedItems: {},
