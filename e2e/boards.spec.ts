@@ -81,7 +81,7 @@ test('extending a 28-day-old Board by 7 days stops at 30 days and disables Exten
   await startInBoardEditor(page, host, board);
 
   await pressButton(page, 'Extend');
-  await page.getByRole('radio', { name: /\+7 days.*Stops at day 30/ }).click();
+  await page.getByRole('radio', { name: /\+7 days.*Stops at the 30-day limit/ }).click();
   await expectAccessible(page);
   await page.getByRole('dialog').getByRole('button', { name: 'Extend' }).click();
 

@@ -189,6 +189,20 @@ describe('when another phone has saved first', () => {
     expect(listSavedTexts()).toEqual(['Hello', 'No parking']);
   });
 
+  test('withdraws the notice of two versions once one is deleted', async () => {
+    const { record } = await renderBoardEditor();
+    editOnOtherPhone(record, 0, 'Come in');
+    await editText('Welcome', 'Hello');
+    await pressButton('Apply my changes');
+    await screen.findByText('Both versions were kept');
+
+    await pressButton('Delete Text, part 1');
+    await pressButton('Delete');
+
+    await screen.findByText('All changes saved');
+    expect(screen.queryByText('Both versions were kept')).toBeNull();
+  });
+
   test('shows the latest version once the edit is discarded', async () => {
     const { record } = await renderBoardEditor();
     editOnOtherPhone(record, 0, 'Come in');

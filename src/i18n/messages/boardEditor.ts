@@ -19,7 +19,7 @@ export const boardEditor = defineMessages({
     tooManySegments: 'A Board holds up to {{max}} parts. Delete {{count}} to save it.',
     conflict: {
       title: 'Changed on another phone',
-      message: 'Your changes aren’t live yet. Apply them to the latest version to keep both.',
+      message: 'Apply your changes to keep both.',
       apply: 'Apply my changes',
       discard: 'Discard mine',
       discardTitle: 'Discard your changes?',
@@ -28,7 +28,7 @@ export const boardEditor = defineMessages({
       duplicateTitle: 'Both versions were kept',
       duplicateMessage: 'Yours is the lower of the two. Delete the one you don’t need.',
     },
-    deleteNow: 'Delete now',
+    deleteNow: 'Delete Board now',
     lastSegmentMessage:
       'A Board needs at least one part. Add another one first, or delete “{{title}}” for everyone. This can’t be undone.',
     goneMessage: 'This Board has expired or was deleted.',
@@ -42,7 +42,7 @@ export const boardEditor = defineMessages({
       optionsLabel: 'Time to add',
       option: '+{{duration}}',
       until: 'Until {{time}}',
-      capped: 'Stops at day {{max}}: {{time}}',
+      capped: 'Until {{time}}\nStops at the {{max}}-day limit',
       atLimit: 'Boards last up to {{max}} days.\nThis one ends {{time}}.',
       success: 'Live until {{time}}',
     },
@@ -65,7 +65,7 @@ export const boardEditor = defineMessages({
     tooManySegments: '看板最多 {{max}} 项内容，请删除 {{count}} 项后保存。',
     conflict: {
       title: '另一部手机修改了看板',
-      message: '你的修改还未生效。把它合并到最新版本，两边的修改都会保留。',
+      message: '合并后，两边的修改都会保留。',
       apply: '合并我的修改',
       discard: '放弃我的修改',
       discardTitle: '放弃你的修改？',
@@ -74,7 +74,7 @@ export const boardEditor = defineMessages({
       duplicateTitle: '两个版本都已保留',
       duplicateMessage: '下面那项是你的版本，请删除不需要的那项。',
     },
-    deleteNow: '立即删除',
+    deleteNow: '立即删除看板',
     lastSegmentMessage:
       '看板至少要有一项内容。你可以先添加新内容，或为所有人删除“{{title}}”。删除后无法撤销。',
     goneMessage: '这个看板已过期或已被删除。',
@@ -88,7 +88,7 @@ export const boardEditor = defineMessages({
       optionsLabel: '延长的时间',
       option: '+{{duration}}',
       until: '至 {{time}}',
-      capped: '延至 {{max}} 天上限：{{time}}',
+      capped: '至 {{time}}\n最多延至 {{max}} 天上限',
       atLimit: '看板最长保留 {{max}} 天。\n将于 {{time}} 到期。',
       success: '已延长至 {{time}}',
     },

@@ -54,7 +54,7 @@ export const myItems = defineMessages({
   zh: {
     title: '我的内容',
     tabsLabel: '显示的内容',
-    live: '有效中',
+    live: '有效期内',
     expiredToday: '今日过期',
     signedOutTitle: '你的帖子和看板都在这里',
     signedOutMessage: '登录后可以再次分享、编辑看板或提前删除。',
@@ -69,7 +69,7 @@ export const myItems = defineMessages({
     lifetimeLabel: '剩余时间',
     phraseHint: '{{hint}}•••',
     unsavedChanges: '有修改未保存',
-    listingState: { pending: '审核中', approved: '已上发现', rejected: '未通过审核' },
+    listingState: { pending: '审核中', approved: '已入选发现', rejected: '未通过审核' },
     rejectionNote: '审核意见：{{note}}',
     removed: '已被管理员移除',
     removedMessage: '任何人都无法再打开。',

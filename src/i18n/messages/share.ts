@@ -25,7 +25,7 @@ export const share = defineMessages({
     },
     unknownTitle: 'Only its key-phrase shares it',
     unknownMessage: 'Open this item with its key-phrase, and you can pass it on.',
-    goneMessage: 'This item can no longer be opened or shared.',
+    goneMessage: 'It can’t be opened or shared now.',
   },
   zh: {
     title: '分享',

@@ -39,6 +39,15 @@ export function BoardEditor({
   const [hasDuplicates, setHasDuplicates] = useState(false);
   const offerDeletion = useCallback(() => setDeletionTrigger('lastSegment'), []);
 
+  const changeSegments = useCallback(
+    (changedSegments: EditableSegment[]) => {
+      // The notice asks for a change, and would no longer be true after one.
+      setHasDuplicates(false);
+      onChange(changedSegments);
+    },
+    [onChange],
+  );
+
   function closeDeletionSheet(): void {
     setDeletionTrigger(null);
     deletion.reset();
@@ -70,7 +79,7 @@ export function BoardEditor({
       <SegmentEditor
         editorId={summary.id}
         segments={segments}
-        onChange={onChange}
+        onChange={changeSegments}
         onDeleteLastSegment={offerDeletion}
         header={header}
         footer={

@@ -11,6 +11,7 @@ export function BoardEditorSkeleton(): ReactElement {
         <SkeletonBlock className="h-[26px] w-24 rounded-full" />
       </View>
       <SkeletonBlock className="my-1 h-7 w-3/4 rounded-full" />
+      <SkeletonBlock className="mb-1 mt-2.5 h-4 w-16 rounded-full" />
       {[0, 1, 2].map((index) => (
         <SkeletonBlock key={index} className="h-[70px] rounded-card" />
       ))}

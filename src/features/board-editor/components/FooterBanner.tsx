@@ -6,7 +6,7 @@ import { Banner } from '@/components/Banner';
 /** Scrolls at large text sizes, where a pinned Banner would push its buttons off the screen. */
 export function FooterBanner(props: ComponentProps<typeof Banner>): ReactElement {
   return (
-    <ScrollView className="max-h-40 grow-0" alwaysBounceVertical={false}>
+    <ScrollView className="max-h-52 grow-0" alwaysBounceVertical={false}>
       <Banner {...props} />
     </ScrollView>
   );

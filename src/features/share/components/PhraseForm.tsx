@@ -63,7 +63,7 @@ export function PhraseForm({ itemId, title, phraseHint }: PhraseFormProps): Reac
           label={t('share.verify.label')}
           labelAction={
             phraseHint && (
-              <Text variant="detailStrong" color="accent" className="shrink">
+              <Text variant="detailStrong" color="muted" className="shrink">
                 {t('share.verify.hint', { hint: phraseHint })}
               </Text>
             )
