@@ -12,6 +12,10 @@ function parseSegments(notation) {
   });
 }
 
+function buildTable(...values) {
+  return [{ id: 'a', type: 'table', rows: values.map((value) => ['', value]) }];
+}
+
 function mergeVersions(versions) {
   let copyCount = 0;
   return mergeSegments(versions, () => `copy${++copyCount}`).segments;
@@ -55,10 +59,6 @@ test('does not take its own unconfirmed save for the edit of another phone', () 
 });
 
 test('keeps one table when the phones edited different rows of it', () => {
-  const buildTable = (...values) => [
-    { id: 'a', type: 'table', rows: values.map((value) => ['', value]) },
-  ];
-
   const segments = mergeVersions({
     base: buildTable('1', '2'),
     local: buildTable('L', '2'),
@@ -66,6 +66,17 @@ test('keeps one table when the phones edited different rows of it', () => {
   });
 
   expect(segments).toEqual(buildTable('L', 'R'));
+});
+
+test('keeps the reversal of a row whose unconfirmed save reached the server', () => {
+  const segments = mergeVersions({
+    base: buildTable('1', '2'),
+    sent: buildTable('L', '2'),
+    local: buildTable('1', '2'),
+    remote: buildTable('L', 'R'),
+  });
+
+  expect(segments).toEqual(buildTable('1', 'R'));
 });
 
 describe('for any two edits of one Board', () => {

@@ -55,7 +55,8 @@ function mergeSegment(id: string, versions: SegmentVersions): EditableSegment[] 
 
   if (remote && isSameSegment(local, remote)) return [remote];
   if (base?.type === 'table' && local?.type === 'table' && remote?.type === 'table') {
-    const rows = mergeTableRows(base.rows, local.rows, remote.rows);
+    const sentRows = sent?.type === 'table' ? sent.rows : undefined;
+    const rows = mergeTableRows(base.rows, local.rows, remote.rows, sentRows);
     if (rows) return [{ ...remote, rows }];
   }
   return [...changedRemote, ...changedLocal];

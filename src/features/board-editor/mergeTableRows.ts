@@ -8,18 +8,22 @@ function isSameRow(first: TableRow, second: TableRow): boolean {
 /**
  * Merges two edits of one table that changed different rows or appended rows. Returns null when
  * both changed one row or either removed one, because rows have no ids to align them by.
+ * `sent` is this phone's save with an unknown outcome, which `remote` may include.
  */
 export function mergeTableRows(
   base: TableRow[],
   local: TableRow[],
   remote: TableRow[],
+  sent: TableRow[] = [],
 ): TableRow[] | null {
   const rows: TableRow[] = [];
-  for (const [index, baseRow] of base.entries()) {
+  for (const [index, originalRow] of base.entries()) {
     const localRow = local[index];
     const remoteRow = remote[index];
     if (!localRow || !remoteRow) return null;
 
+    const sentRow = sent[index];
+    const baseRow = sentRow && isSameRow(sentRow, remoteRow) ? sentRow : originalRow;
     const isChangedLocally = !isSameRow(localRow, baseRow) && !isSameRow(localRow, remoteRow);
     if (isChangedLocally && !isSameRow(remoteRow, baseRow)) return null;
     rows.push(isChangedLocally ? localRow : remoteRow);
