@@ -61,3 +61,12 @@ export async function pressButton(name: string | RegExp) {
 export async function enterText(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
+
+export async function publishDraft() {
+  await pressButton('Publish');
+  await screen.findByText('It’s live');
+}
+
+export function listPublishedTitles(server) {
+  return server.state.items.map(({ item }) => item.title);
+}

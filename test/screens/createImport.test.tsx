@@ -1,7 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { buildAuthor } from '../factories';
 import { buildPickedPhoto, buildPickedVideo } from '../fakes/pickedFiles';
+import { createFakeServer } from '../fakeServer/createFakeServer';
 import { permissionStatuses } from '../mocks/expoCamera';
+import { renderApp } from '../renderApp';
 import { enterText, pressButton, renderDraft } from '../renderDraft';
 
 const MIB = 2 ** 20;
@@ -75,6 +78,25 @@ test('adds a late import to the latest segments after step 2 was left', async ()
 
   expect(await screen.findByText('Meet at noon.')).toBeOnTheScreen();
   expect(screen.getByText('2 of 30')).toBeOnTheScreen();
+});
+
+test('saves a late import to its Board after the editor was left', async () => {
+  const server = createFakeServer();
+  const user = server.insertUser();
+  const segments = [{ id: 'checkout', position: 0, type: 'text', text: 'Check out by ten.' }];
+  server.insertItem({ id: 'board', kind: 'board', author: buildAuthor(user), segments });
+  const { dependencies } = await renderApp({ server, user, url: '/items/board/edit' });
+  const finishImport = await startSlowImport(dependencies);
+  await pressButton('Back');
+
+  await finishImport();
+
+  await waitFor(() =>
+    expect(server.state.items[0].item.segments).toMatchObject([
+      { type: 'text' },
+      { type: 'photo' },
+    ]),
+  );
 });
 
 test('disables Next while picked files are being prepared', async () => {
