@@ -4,9 +4,7 @@ import { openViewer, submitPhrase } from './fixtures/viewer';
 
 const NOT_FOUND = 'Nothing found or expired.';
 
-test('acceptance 1: a signed-out user opens a Post with " Blue  River seven "', async ({
-  page,
-}) => {
+test('a signed-out user opens a Post with " Blue  River seven "', async ({ page }) => {
   await page.goto('/');
   await expectAccessible(page);
 
@@ -19,7 +17,7 @@ test('acceptance 1: a signed-out user opens a Post with " Blue  River seven "', 
   await expectAccessible(page);
 });
 
-test('acceptance 12: Open shows the offline banner in airplane mode', async ({ page, context }) => {
+test('Open shows the offline banner in airplane mode', async ({ page, context }) => {
   await page.goto('/');
   await page.getByLabel('Key-phrase').waitFor();
   await context.setOffline(true);
