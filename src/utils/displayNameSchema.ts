@@ -1,15 +1,10 @@
 import type { TFunction } from 'i18next';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { LIMITS } from '@/services/generated/constants';
 
-import { countCharacters } from './text';
+import { createTextSchema } from './textSchemas';
 
 export function createDisplayNameSchema(t: TFunction): z.ZodString {
-  const max = LIMITS.displayNameMaxLength;
-  return z
-    .string()
-    .trim()
-    .min(1, t('auth.nameRequired'))
-    .refine((name) => countCharacters(name) <= max, t('common.tooLong', { max }));
+  return createTextSchema(t, LIMITS.displayNameMaxLength).min(1, t('auth.nameRequired'));
 }

@@ -12,6 +12,7 @@ import type {
 } from '@/services/generated/schema';
 import { createDisplayNameSchema } from '@/utils/displayNameSchema';
 import { countCharacters } from '@/utils/text';
+import { createMaxLengthCheck } from '@/utils/textSchemas';
 
 export type SignUpValues = Omit<SignUpRequest, 'language'>;
 export type NewPasswordValues = Omit<ResetPasswordRequest, 'email'>;
@@ -33,11 +34,10 @@ function createEmailSchema(t: TFunction): z.ZodString {
 }
 
 function createPasswordSchema(t: TFunction, minLength: number, message: string): z.ZodString {
-  const max = LIMITS.passwordMaxLength;
   return z
     .string()
     .refine((password) => countCharacters(password) >= minLength, message)
-    .refine((password) => countCharacters(password) <= max, t('common.tooLong', { max }));
+    .check(createMaxLengthCheck(t, LIMITS.passwordMaxLength));
 }
 
 function createCurrentPasswordSchema(t: TFunction): z.ZodString {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { LIMITS } from '@/services/generated/constants';
 import type { Draft, Lifetime } from '@/store/draftsSlice';
-import { countCharacters } from '@/utils/text';
+import { createTextSchema } from '@/utils/textSchemas';
 
 import { isValidLifetime } from './lifetime';
 import { isValidPhrase } from './phraseRules';
@@ -14,14 +14,8 @@ export type DetailsValues = Pick<
 >;
 
 export function createDetailsSchema(t: TFunction): z.ZodType<DetailsValues, DetailsValues> {
-  const max = LIMITS.titleMaxLength;
-
   return z.object({
-    title: z
-      .string()
-      .trim()
-      .min(1, t('create.details.titleRequired'))
-      .refine((title) => countCharacters(title) <= max, t('common.tooLong', { max })),
+    title: createTextSchema(t, LIMITS.titleMaxLength).min(1, t('create.details.titleRequired')),
     phrase: z.string().refine(isValidPhrase, t('errors.invalid_phrase', { limits: LIMITS })),
     lifetime: z.custom<Lifetime>().refine(isValidLifetime, t('errors.invalid_expiry')),
     listing: z.custom<DetailsValues['listing']>(),

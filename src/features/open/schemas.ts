@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { LIMITS } from '@/services/generated/constants';
 import { parseItemLink } from '@/utils/itemLink';
 import { normalizePhrase } from '@/utils/phrase';
-import { countCharacters } from '@/utils/text';
+import { createMaxLengthCheck } from '@/utils/textSchemas';
 
 export interface OpenFormValues {
   phrase: string;
@@ -12,13 +12,11 @@ export interface OpenFormValues {
 
 /** Gives the normalized phrase, also of a pasted `sayso://` link. */
 export function createOpenSchema(t: TFunction): z.ZodType<OpenFormValues, OpenFormValues> {
-  const max = LIMITS.phraseAbsoluteMaxLength;
-
   return z.object({
     phrase: z
       .string()
       .overwrite((text) => normalizePhrase(parseItemLink(text) ?? text))
       .min(1, t('open.phraseRequired'))
-      .refine((phrase) => countCharacters(phrase) <= max, t('common.tooLong', { max })),
+      .check(createMaxLengthCheck(t, LIMITS.phraseAbsoluteMaxLength)),
   });
 }

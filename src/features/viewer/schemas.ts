@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { LIMITS } from '@/services/generated/constants';
 import type { ReportReason } from '@/services/generated/schema';
-import { countCharacters } from '@/utils/text';
+import { createTextSchema } from '@/utils/textSchemas';
 
 export const REPORT_REASONS = ['spam', 'abuse', 'illegal', 'other'] satisfies ReportReason[];
 
@@ -14,13 +14,6 @@ export interface ReportFormValues {
 
 export interface CommentFormValues {
   text: string;
-}
-
-function createTextSchema(t: TFunction, max: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .refine((text) => countCharacters(text) <= max, t('common.tooLong', { max }));
 }
 
 export function createReportSchema(t: TFunction): z.ZodType<ReportFormValues, ReportFormValues> {
