@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +10,7 @@ import { TextField, VERBATIM_INPUT_PROPS } from '@/components/TextField';
 import { useToast } from '@/components/Toast';
 import { useDeleteAccountMutation } from '@/services/useMe';
 import { useCurrentUser } from '@/store/hooks';
+import { navigateHome } from '@/utils/navigation';
 
 import { DELETION_KEYWORD, isDeletionConfirmed } from './schemas';
 
@@ -32,7 +32,7 @@ export function DeleteAccountScreen(): ReactElement {
 
   function finishDeletion(): void {
     toast.showSuccess(t('profile.deletion.done'));
-    router.dismissTo('/');
+    navigateHome();
   }
 
   if (!user) return <SignInRequiredScreen />;

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +12,7 @@ import type { Author } from '@/services/generated/schema';
 import { useItemQuery } from '@/services/useItems';
 import { authorUnblocked, selectBlockedAuthors } from '@/store/blockedAuthorsSlice';
 import { useAppDispatch, useAppSelector, useCurrentUser } from '@/store/hooks';
+import { navigateHome } from '@/utils/navigation';
 import { hasErrorCode } from '@/utils/requestError';
 import { getRemainingMs } from '@/utils/serverClock';
 import { useAnnouncement } from '@/utils/useAnnouncement';
@@ -30,7 +31,7 @@ function UnavailableState(): ReactElement {
       title={t('errors.not_found')}
       message={t('viewer.unavailableMessage')}
     >
-      <Button label={t('viewer.openAnother')} onPress={() => router.dismissTo('/')} />
+      <Button label={t('viewer.openAnother')} onPress={navigateHome} />
     </EmptyState>
   );
 }
