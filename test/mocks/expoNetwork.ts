@@ -18,10 +18,11 @@ export function addNetworkStateListener(listener: (state: object) => void) {
   return { remove: () => void listeners.delete(listener) };
 }
 
-function subscribe(listener: () => void) {
+function subscribeToNetworkState(listener: () => void) {
   return addNetworkStateListener(listener).remove;
 }
 
 export const getNetworkStateAsync = async () => networkState;
-export const useNetworkState = () => useSyncExternalStore(subscribe, () => networkState);
+export const useNetworkState = () =>
+  useSyncExternalStore(subscribeToNetworkState, () => networkState);
 export const NetworkStateType = { NONE: 'NONE', UNKNOWN: 'UNKNOWN', WIFI: 'WIFI' };

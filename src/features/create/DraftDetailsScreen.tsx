@@ -35,7 +35,11 @@ function DraftDetails({ user, draft }: DraftProps): ReactElement {
   const { control, handleSubmit, setError } = useDetailsForm(user.id, draft);
   const uploads = useUploadSummary(draft.segments);
   const blocker = usePublishBlocker(user, draft, uploads);
-  const { status, error, earlierItem, publish, cancel } = usePublishFlow(user.id, draft, uploads);
+  const { status, error, earlierItem, startPublish, cancel } = usePublishFlow(
+    user.id,
+    draft,
+    uploads,
+  );
   const isPublishing = status !== 'idle';
 
   useEffect(() => {
@@ -50,7 +54,7 @@ function DraftDetails({ user, draft }: DraftProps): ReactElement {
         label={t(isPublishing ? 'create.details.publishing' : 'create.details.publish')}
         isDisabled={!isPublishing && blocker !== ''}
         isLoading={isPublishing}
-        onPress={() => void handleSubmit(() => publish())()}
+        onPress={() => void handleSubmit(() => startPublish())()}
       />
     </ActionFooter>
   );
@@ -86,7 +90,7 @@ function DraftDetails({ user, draft }: DraftProps): ReactElement {
         <EarlierItemSheet
           earlierItem={earlierItem}
           draftPhrase={draft.phrase}
-          onPublish={publish}
+          onPublish={startPublish}
           onClose={cancel}
         />
       )}

@@ -24,7 +24,7 @@ interface PublishFlow {
   status: 'idle' | 'sending' | 'reuploading';
   error: Error | null;
   earlierItem: EarlierItem | undefined;
-  publish: (options?: PublishOptions) => void;
+  startPublish: (options?: PublishOptions) => void;
   cancel: () => void;
 }
 
@@ -47,14 +47,14 @@ export function usePublishFlow(userId: string, draft: Draft, uploads: UploadSumm
   // Publishing deletes the draft, and with it any edit made on step 2 meanwhile.
   usePreventRemove(isPending, playSelectionHaptic);
 
-  function publish(options?: PublishOptions): void {
+  function startPublish(options?: PublishOptions): void {
     const segments = toSegmentInputs(draft.segments, mediaIds);
     if (!segments) return;
     Keyboard.dismiss();
     mutate({ request: createPublishRequest(draft, segments), ...options });
   }
 
-  const resumePublish = useEffectEvent(() => publish({ isResumption: true }));
+  const resumePublish = useEffectEvent(() => startPublish({ isResumption: true }));
 
   useEffect(() => {
     if (!isReuploading) return;
@@ -64,8 +64,14 @@ export function usePublishFlow(userId: string, draft: Draft, uploads: UploadSumm
   }, [isReuploading, failedCount, pendingCount, reset]);
 
   if (isReuploading) {
-    return { status: 'reuploading', error: null, earlierItem: undefined, publish, cancel: reset };
+    return {
+      status: 'reuploading',
+      error: null,
+      earlierItem: undefined,
+      startPublish,
+      cancel: reset,
+    };
   }
   const status = isPending ? 'sending' : 'idle';
-  return { status, error, earlierItem: data?.earlierItem, publish, cancel: reset };
+  return { status, error, earlierItem: data?.earlierItem, startPublish, cancel: reset };
 }
